@@ -1,0 +1,34 @@
+const { paths } = require('./tsconfig.json').compilerOptions;
+
+const moduleNameMapper = Object.fromEntries(
+  Object.entries(paths).map(([alias, [folder]]) => [
+    `^${alias.replace('*', '(.*)')}$`,
+    folder.replace('./', '<rootDir>/').replace('*', '$1'),
+  ]),
+);
+
+const shared = { moduleNameMapper, roots: ['<rootDir>/app', '<rootDir>/test'] };
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.phone.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/test/phoneSetup.ts'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      testMatch: ['**/!(*.phone).test.ts'],
+      testEnvironment: '<rootDir>/test/zonedEnvironment.js',
+      transform: { '\\.ts$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      setupFiles: ['<rootDir>/test/seed.ts'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
