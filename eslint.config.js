@@ -28,6 +28,7 @@ const layerRules = (layer, index, paths = RAW_PARTS) => ({
         },
         layer === 'Screens' && {
           regex: '^@Screens/|^(\\.\\./)+(?!Components/)[A-Z]\\w*/',
+          caseSensitive: true,
           message: 'A screen never imports another screen.',
         },
         layer === 'Planning' && {

@@ -18,6 +18,10 @@ export const combineDays = (plans: readonly DayPlan[]): FamilyDay => ({
   ...findSharedRest(plans),
 });
 
+/** Twins on one wake time clash on every care block, which is the best day that they can have. */
+export const isInStep = ({ plans }: FamilyDay): boolean =>
+  plans.every(({ stage, wake }) => stage === plans[0]?.stage && wake === plans[0].wake);
+
 export type AgendaItem = Span & { key: string } & (
     | { kind: 'window'; window: RestWindow }
     | { kind: 'clash'; clash: Clash }

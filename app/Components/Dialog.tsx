@@ -1,0 +1,66 @@
+import { RADIUS, SPACE, WIDEST_PAGE } from '@Constants/sizes';
+import { themedSheet } from '@Hooks/themedSheet';
+import { useReducedMotion } from '@Hooks/useReducedMotion';
+import type { FC, PropsWithChildren } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Copy } from './Copy';
+
+interface DialogProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+}
+
+/** Closes what lies over it when tapped. Screen readers and keyboards have their own way out. */
+export const Backdrop: FC<Pick<DialogProps, 'onClose'>> = ({ onClose }) => (
+  <View
+    aria-hidden
+    style={StyleSheet.absoluteFill}
+    onStartShouldSetResponder={() => true}
+    onResponderRelease={onClose}
+  />
+);
+
+/** A sheet at the foot of the screen, in reach of a thumb. */
+export const Dialog: FC<DialogProps> = ({ title, onClose, children }) => {
+  const styles = useSheet();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      aria-label={title}
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.scrim, { paddingTop: top }]} onAccessibilityEscape={onClose}>
+        <Backdrop onClose={onClose} />
+        <ScrollView
+          style={styles.sheet}
+          contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.l }]}
+        >
+          <Copy level={2} size="heading">
+            {title}
+          </Copy>
+          {children}
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+};
+
+const useSheet = themedSheet((palette) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
+  sheet: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: WIDEST_PAGE,
+    alignSelf: 'center',
+    borderTopLeftRadius: RADIUS.pill,
+    borderTopRightRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: palette.cardEdge,
+    backgroundColor: palette.page,
+  },
+  content: { gap: SPACE.s, padding: SPACE.m, paddingTop: SPACE.l },
+}));

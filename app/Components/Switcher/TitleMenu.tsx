@@ -1,0 +1,33 @@
+import { useLook } from '@Contexts/AppearanceProvider';
+import { type MenuComponentProps, MenuView } from '@react-native-menu/menu';
+import type { FC } from 'react';
+import { type AccessibilityProps, Platform, View } from 'react-native';
+
+import type { TitleMenuProps } from './types';
+
+export const TitleMenu: FC<TitleMenuProps> = ({ label, entries, onSelect, children }) => {
+  const { palette } = useLook();
+  const spoken: AccessibilityProps = {
+    accessible: true,
+    accessibilityRole: 'button',
+    accessibilityLabel: label,
+  };
+  const menu: MenuComponentProps = {
+    themeVariant: palette.isDark ? 'dark' : 'light',
+    onPressAction: ({ nativeEvent }) => onSelect(nativeEvent.event),
+    actions: entries.map(({ id, title, subtitle, isCurrent }) => ({
+      id,
+      title,
+      ...(subtitle && { subtitle }),
+      ...(isCurrent && { state: 'on' }),
+    })),
+  };
+
+  // VoiceOver reads the menu's own button, which covers the child. TalkBack reads the child.
+  const isIos = Platform.OS === 'ios';
+  return (
+    <MenuView {...menu} {...(isIos && spoken)}>
+      <View {...(!isIos && spoken)}>{children}</View>
+    </MenuView>
+  );
+};

@@ -1,0 +1,32 @@
+import { AppearanceProvider } from '@Contexts/AppearanceProvider';
+import { ClockProvider } from '@Contexts/ClockProvider';
+import { HouseholdProvider } from '@Contexts/HouseholdProvider';
+import { WordsProvider } from '@Contexts/WordsProvider';
+import { Crash } from '@Screens/Crash/Crash';
+import type { Services } from '@Services/services';
+import type { FC } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Navigator } from './Navigator';
+
+interface RootProps {
+  services: Services;
+}
+
+/** The whole app, on whichever services it is given. */
+export const Root: FC<RootProps> = ({ services }) => (
+  <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <AppearanceProvider>
+      <HouseholdProvider services={services}>
+        <WordsProvider>
+          <ClockProvider>
+            <ErrorBoundary FallbackComponent={Crash}>
+              <Navigator />
+            </ErrorBoundary>
+          </ClockProvider>
+        </WordsProvider>
+      </HouseholdProvider>
+    </AppearanceProvider>
+  </SafeAreaProvider>
+);

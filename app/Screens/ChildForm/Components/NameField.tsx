@@ -1,0 +1,44 @@
+import { Field, useFieldBox } from '@Components/Field';
+import { largestSizeOf, TYPE_SIZES } from '@Constants/typeScale';
+import { useLook } from '@Contexts/AppearanceProvider';
+import { useWords } from '@Contexts/WordsProvider';
+import type { ChildDetails } from '@Planning/childDetails';
+import { fontFamilyOf, scalingSize } from '@Services/Typography/typography';
+import type { FC } from 'react';
+import type { Control } from 'react-hook-form';
+import { StyleSheet, TextInput } from 'react-native';
+
+import { useDetail } from '../hooks/useDetail';
+
+interface NameFieldProps {
+  control: Control<ChildDetails>;
+}
+
+export const NameField: FC<NameFieldProps> = ({ control }) => {
+  const label = useWords().t('child.name');
+  const { palette } = useLook();
+  const { box, invalid } = useFieldBox();
+  const { ref, value, onChange, error } = useDetail(control, 'name');
+  return (
+    <Field label={label} error={error}>
+      <TextInput
+        ref={ref}
+        value={value}
+        onChangeText={onChange}
+        aria-label={label}
+        aria-invalid={!!error}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+        maxFontSizeMultiplier={largestSizeOf(TYPE_SIZES.lead) / TYPE_SIZES.lead}
+        style={[box, styles.text, { color: palette.text }, !!error && invalid]}
+      />
+    </Field>
+  );
+};
+
+// A line height pushes the text of an iOS input off centre, so only the size is taken.
+const styles = StyleSheet.create({
+  text: { fontFamily: fontFamilyOf('medium'), fontSize: scalingSize(TYPE_SIZES.lead).fontSize },
+});

@@ -1,0 +1,64 @@
+import { useHousehold, useServices } from '@Contexts/HouseholdProvider';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Child, freshSwatch } from '@Planning/child';
+import { type ChildDetails, childDetailsSchema } from '@Planning/childDetails';
+import {
+  type NavigationAction,
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { type Control, useForm } from 'react-hook-form';
+
+interface ChildForm {
+  control: Control<ChildDetails>;
+  /** The child as saved when the form opened. None for a new child. */
+  saved?: Child;
+  save(): void;
+  remove(): void;
+  /** Present while the parent is asked whether to leave without saving. */
+  leaving?: { discard(): void; stay(): void };
+}
+
+export const useChildForm = (childId: string | undefined): ChildForm => {
+  const { household, newId } = useServices();
+  const navigation = useNavigation();
+  const today = useHousehold((state) => state.today);
+  // The id is fixed when the form opens, so a second tap on Save adds no second child.
+  const [{ id, saved, swatch }] = useState(() => {
+    const { children } = household.getState();
+    const child = children.find((each) => each.id === childId);
+    return { id: child?.id ?? newId(), saved: child, swatch: freshSwatch(children) };
+  });
+
+  const { control, handleSubmit, formState } = useForm<ChildDetails>({
+    resolver: zodResolver(childDetailsSchema(today, saved?.birthDate)),
+    mode: 'onChange',
+    defaultValues: {
+      name: saved?.name ?? '',
+      birthDate: saved?.birthDate ?? '',
+      colorIndex: saved?.colorIndex ?? swatch,
+    },
+  });
+
+  const isDone = useRef(false);
+  const [exit, setExit] = useState<NavigationAction>();
+  usePreventRemove(formState.isDirty, ({ data }) =>
+    isDone.current ? navigation.dispatch(data.action) : setExit(data.action),
+  );
+
+  const finish = (write: () => boolean): void => {
+    if (isDone.current || !write()) return;
+    isDone.current = true;
+    navigation.dispatch(StackActions.popToTop());
+  };
+
+  return {
+    control,
+    saved,
+    save: () => void handleSubmit((details) => finish(() => household.saveChild(id, details)))(),
+    remove: () => finish(() => household.deleteChild(id)),
+    leaving: exit && { discard: () => navigation.dispatch(exit), stay: () => setExit(undefined) },
+  };
+};

@@ -1,0 +1,14 @@
+import { useWords } from '@Contexts/WordsProvider';
+import type { ChildDetails, DetailsFault } from '@Planning/childDetails';
+import { type Control, type ControllerRenderProps, useController } from 'react-hook-form';
+
+/** One field of the form, with its fault in words. */
+export const useDetail = <Name extends keyof ChildDetails>(
+  control: Control<ChildDetails>,
+  name: Name,
+): ControllerRenderProps<ChildDetails, Name> & { error?: string } => {
+  const { t } = useWords();
+  const { field, fieldState } = useController({ control, name });
+  const fault = fieldState.error?.message as DetailsFault | undefined;
+  return { ...field, error: fault && t(`child.${fault}`) };
+};

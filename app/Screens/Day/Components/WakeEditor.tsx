@@ -1,0 +1,45 @@
+import { Button } from '@Components/Button';
+import { Copy } from '@Components/Copy';
+import { WakeNote } from '@Components/WakeNote';
+import { WakePicker } from '@Components/WakePicker';
+import { SPACE } from '@Constants/sizes';
+import { useLook } from '@Contexts/AppearanceProvider';
+import { useServices } from '@Contexts/HouseholdProvider';
+import { useWords } from '@Contexts/WordsProvider';
+import { useWakeEntry } from '@Hooks/useWakeEntry';
+import { localMinuteOf } from '@Planning/calendar';
+import type { ChildDay } from '@Planning/child';
+import type { FC } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+interface WakeEditorProps {
+  day: ChildDay;
+}
+
+export const WakeEditor: FC<WakeEditorProps> = ({ day: { plan, isDefaultWake } }) => {
+  const { t } = useWords();
+  const { now } = useServices();
+  const { isLargeText } = useLook();
+  const entry = useWakeEntry(plan);
+  return (
+    <View style={styles.editor}>
+      <Copy aria-hidden={!isDefaultWake} tone="muted">
+        {t(isDefaultWake ? 'wake.default' : 'wake.label')}
+      </Copy>
+      <View style={[styles.controls, !isLargeText && styles.row]}>
+        <View style={!isLargeText && styles.field}>
+          <WakePicker label={t('wake.label')} wake={plan.wake} entry={entry} />
+        </View>
+        <Button label={t('wake.now')} onPress={() => entry.enter(localMinuteOf(now()))} />
+      </View>
+      <WakeNote plan={plan} entry={entry} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  editor: { gap: SPACE.xs },
+  controls: { gap: SPACE.s },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  field: { flexGrow: 1, minWidth: 135 },
+});

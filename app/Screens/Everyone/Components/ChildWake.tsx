@@ -1,0 +1,58 @@
+import { Copy } from '@Components/Copy';
+import { WakeNote } from '@Components/WakeNote';
+import { WakePicker } from '@Components/WakePicker';
+import { SPACE } from '@Constants/sizes';
+import { useLook } from '@Contexts/AppearanceProvider';
+import { useWords } from '@Contexts/WordsProvider';
+import { useWakeEntry, type WakeEntry } from '@Hooks/useWakeEntry';
+import type { ChildDay } from '@Planning/child';
+import { type FC, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChildTag } from './ChildTag';
+
+interface ChildWakeProps {
+  day: ChildDay;
+  onEdit: (childId: string) => void;
+}
+
+const Row: FC<ChildWakeProps> = ({ day: { child, plan, isDefaultWake }, onEdit }) => {
+  const { t } = useWords();
+  const { isLargeText, textScale } = useLook();
+  const { refused, enter } = useWakeEntry(plan);
+  const entry: WakeEntry = {
+    refused,
+    enter: (wake) => {
+      onEdit(child.id);
+      enter(wake);
+    },
+  };
+  return (
+    <View style={styles.wake}>
+      <View style={isLargeText ? styles.wake : styles.row}>
+        <View style={!isLargeText && styles.name}>
+          <ChildTag child={child} size="body" />
+          <Copy aria-hidden={!isDefaultWake} size="small" tone="muted">
+            {t(isDefaultWake ? 'wake.default' : 'wake.label')}
+          </Copy>
+        </View>
+        <View style={!isLargeText && { width: 145 * Math.max(1, textScale) }}>
+          <WakePicker
+            label={t('wake.labelFor', { name: child.name })}
+            wake={plan.wake}
+            entry={entry}
+          />
+        </View>
+      </View>
+      <WakeNote plan={plan} entry={entry} />
+    </View>
+  );
+};
+
+export const ChildWake = memo(Row);
+
+const styles = StyleSheet.create({
+  wake: { gap: SPACE.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  name: { flex: 1, paddingLeft: SPACE.xs },
+});

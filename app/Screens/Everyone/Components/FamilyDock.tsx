@@ -1,0 +1,57 @@
+import { Copy } from '@Components/Copy';
+import { IconButton } from '@Components/IconButton';
+import { Dock } from '@Components/Page/Dock';
+import { SPACE } from '@Constants/sizes';
+import { useLook } from '@Contexts/AppearanceProvider';
+import { useWords } from '@Contexts/WordsProvider';
+import type { AgendaItem } from '@Planning/familyDay';
+import type { RestSuggestion } from '@Planning/moreRest';
+import type { FC } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFamilyWords } from '../hooks/useFamilyWords';
+import { AgendaEntry } from './AgendaEntry';
+
+interface FamilyDockProps {
+  selected?: AgendaItem;
+  preview?: RestSuggestion;
+  onClose: () => void;
+}
+
+/** The details of what was tapped on the timeline, and a reminder that a preview is not the plan. */
+export const FamilyDock: FC<FamilyDockProps> = ({ selected, preview, onClose }) => {
+  const { t } = useWords();
+  const say = useFamilyWords();
+  const { isLargeText } = useLook();
+  return (
+    <Dock>
+      <View style={isLargeText ? styles.stack : styles.row}>
+        <View style={[styles.body, isLargeText ? styles.wide : styles.beside]}>
+          {preview && (
+            <Copy face="strong" tone="accent">
+              {t('suggestion.previewing')}
+            </Copy>
+          )}
+          {selected ? (
+            <AgendaEntry item={selected} />
+          ) : (
+            preview && <Copy face="regular">{say.suggestion(preview)}</Copy>
+          )}
+        </View>
+        <IconButton
+          icon="x"
+          label={t(selected ? 'action.close' : 'suggestion.endPreview')}
+          onPress={onClose}
+        />
+      </View>
+    </Dock>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.s },
+  stack: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
+  body: { gap: SPACE.xs },
+  beside: { flex: 1 },
+  wide: { alignSelf: 'stretch' },
+});

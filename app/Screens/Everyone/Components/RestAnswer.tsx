@@ -1,0 +1,87 @@
+import { Card } from '@Components/Card';
+import { Copy } from '@Components/Copy';
+import { Drawing } from '@Components/Drawing';
+import { IconLine } from '@Components/IconLine';
+import { BLOCK_ICONS, CLASH_ICONS } from '@Constants/drawings';
+import { SPACE } from '@Constants/sizes';
+import { useLook } from '@Contexts/AppearanceProvider';
+import { useMinuteOfDay } from '@Contexts/ClockProvider';
+import { useWords } from '@Contexts/WordsProvider';
+import { type FamilyDay, isInStep } from '@Planning/familyDay';
+import { momentIn } from '@Planning/moment';
+import { longestOf } from '@Planning/spans';
+import type { FC } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFamilyWords } from '../hooks/useFamilyWords';
+import { WindowCard } from './WindowCard';
+
+interface RestAnswerProps {
+  family: FamilyDay;
+}
+
+const Fact: FC<{ path: string; color: string; text: string }> = ({ path, color, text }) => (
+  <IconLine icon={<Drawing path={path} color={color} size={20} />}>
+    <Copy>{text}</Copy>
+  </IconLine>
+);
+
+/** What the parent came for: the next break, the clashes, and the rest of the day's breaks. */
+export const RestAnswer: FC<RestAnswerProps> = ({ family }) => {
+  const { t, clock, length } = useWords();
+  const say = useFamilyWords();
+  const { palette } = useLook();
+  const minute = useMinuteOfDay();
+  const { windows, largestGroup, clashes } = family;
+  const { current, next } = momentIn(windows, minute);
+  const main = current ?? next ?? longestOf(windows);
+  const lead = current
+    ? t('rest.endsIn', { length: length(current.end - minute) })
+    : next
+      ? t('rest.startsIn', { length: length(next.start - minute) })
+      : t('rest.over');
+  const isHandsFull = !isInStep(family) && clashes.some((clash) => clash.grade === 'handsFull');
+
+  return (
+    <View style={styles.answer}>
+      {main ? (
+        <WindowCard window={main} lead={lead} />
+      ) : (
+        <Card accessible circles={palette.text}>
+          <Copy size="title" face="strong">
+            {t('rest.none')}
+          </Copy>
+          {largestGroup && <Copy face="regular">{say.group(largestGroup)}</Copy>}
+        </Card>
+      )}
+      <View style={styles.facts}>
+        <Fact
+          path={CLASH_ICONS[isHandsFull ? 'handsFull' : 'together']}
+          color={isHandsFull ? palette.danger : palette.muted}
+          text={say.clashCount(family)}
+        />
+        {windows.map(
+          (window, index) =>
+            window !== main && (
+              <Fact
+                key={index}
+                path={BLOCK_ICONS.nap}
+                color={palette.accent}
+                text={say.fullWindow(window)}
+              />
+            ),
+        )}
+        <Fact
+          path={BLOCK_ICONS.bedtime}
+          color={palette.blocks.bedtime.ink}
+          text={t('family.inBed', { time: clock(family.end) })}
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  answer: { gap: SPACE.s },
+  facts: { gap: SPACE.xs, paddingHorizontal: SPACE.xs },
+});

@@ -1,0 +1,71 @@
+import { TOUCH } from '@Constants/sizes';
+import { useWords } from '@Contexts/WordsProvider';
+import { themedSheet } from '@Hooks/themedSheet';
+import type { AgendaItem, FamilyDay } from '@Planning/familyDay';
+import { lengthOf, type Span } from '@Planning/spans';
+import type { FC } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFamilyWords } from '../../hooks/useFamilyWords';
+import { drawnSpan, type Grid } from './grid';
+import { reachOf } from './spacing';
+import { Target } from './Target';
+
+interface TargetsProps {
+  family: FamilyDay;
+  agenda: AgendaItem[];
+  grid: Grid;
+  selected?: AgendaItem;
+  onSelect: (item: AgendaItem) => void;
+}
+
+/** The agenda, laid over the columns, and a ring around what is selected. */
+export const Targets: FC<TargetsProps> = ({ family, agenda, grid, selected, onSelect }) => {
+  const { t } = useWords();
+  const say = useFamilyWords();
+  const styles = useSheet();
+  const { columnWidth, minuteHeight } = grid;
+  const { plans } = family;
+  const origin = drawnSpan(family).start;
+
+  const frameOf = (
+    item: AgendaItem,
+    isGrown: boolean,
+  ): Record<'left' | 'top' | 'width' | 'height', number> => {
+    let span: Span = item;
+    let across = { left: 0, width: columnWidth * plans.length };
+    if (item.kind === 'block') {
+      const column = plans.findIndex((plan) => plan.childId === item.block.childId);
+      const { blocks } = plans[column]!;
+      const at = blocks.indexOf(item.block);
+      across = { left: column * columnWidth, width: columnWidth };
+      if (isGrown) span = reachOf(item, blocks[at - 1], blocks[at + 1], TOUCH / minuteHeight);
+    }
+    return {
+      ...across,
+      top: (span.start - origin) * minuteHeight,
+      height: lengthOf(span) * minuteHeight,
+    };
+  };
+
+  return (
+    <>
+      {selected && <View style={[styles.ring, frameOf(selected, false)]} />}
+      <View role="list" aria-label={t('family.timeline')} style={StyleSheet.absoluteFill}>
+        {agenda.map((item) => (
+          <Target
+            key={item.key}
+            {...frameOf(item, true)}
+            item={item}
+            label={say.spoken(item)}
+            onSelect={onSelect}
+          />
+        ))}
+      </View>
+    </>
+  );
+};
+
+const useSheet = themedSheet((palette) => ({
+  ring: { position: 'absolute', borderWidth: 2, borderRadius: 7, borderColor: palette.text },
+}));

@@ -1,0 +1,97 @@
+import { usePageScroll } from '@Components/Page/pageScroll';
+import { PinnedSection } from '@Components/Page/PinnedSection';
+import { SPACE, WIDEST_PAGE } from '@Constants/sizes';
+import { useLook } from '@Contexts/AppearanceProvider';
+import { useMinuteOfDay } from '@Contexts/ClockProvider';
+import { useWords } from '@Contexts/WordsProvider';
+import { useScrollOffset } from '@Hooks/useScrollOffset';
+import type { AgendaItem, FamilyDay } from '@Planning/familyDay';
+import type { RestSuggestion } from '@Planning/moreRest';
+import { type FC, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Axis } from './Axis';
+import { Column } from './Column';
+import { drawnSpan, gridFor } from './grid';
+import { Heads } from './Heads';
+import { Rail } from './Rail';
+import { Targets } from './Targets';
+
+/** How much of the day before a previewed window stays in view above it. */
+const LEAD_IN_MINUTES = 150;
+
+interface TimelineProps {
+  family: FamilyDay;
+  agenda: AgendaItem[];
+  preview?: RestSuggestion;
+  selected?: AgendaItem;
+  onSelect: (item: AgendaItem) => void;
+}
+
+export const Timeline: FC<TimelineProps> = ({ family, agenda, preview, selected, onSelect }) => {
+  const { t } = useWords();
+  const { textScale } = useLook();
+  const minute = useMinuteOfDay();
+  const sideways = useScrollOffset('x');
+  const span = drawnSpan(family);
+
+  // Known before layout, so that the first frame is already right.
+  const { left, right } = useSafeAreaInsets();
+  const width = Math.min(useWindowDimensions().width - left - right, WIDEST_PAGE) - 2 * SPACE.s;
+  const columns = family.plans.length;
+  const grid = useMemo(() => gridFor(width, columns, textScale), [width, columns, textScale]);
+
+  const body = useRef<View>(null);
+  const { reveal } = usePageScroll();
+  const revealWindow = useEffectEvent(({ window }: RestSuggestion) =>
+    reveal(body, (window.start - LEAD_IN_MINUTES - span.start) * grid.minuteHeight),
+  );
+  useEffect(() => preview && revealWindow(preview), [preview]);
+
+  return (
+    <PinnedSection head={<Heads grid={grid} offset={sideways.offset} />} style={styles.wide}>
+      <View ref={body} style={styles.row}>
+        <Axis {...span} grid={grid} minute={minute} />
+        <Animated.ScrollView
+          horizontal
+          {...sideways.listening}
+          scrollEnabled={grid.scrollsSideways}
+          {...(grid.scrollsSideways && {
+            tabIndex: 0,
+            role: 'group',
+            'aria-label': t('family.timeline'),
+          })}
+          style={styles.columns}
+        >
+          <View style={styles.row}>
+            {family.plans.map((plan) => (
+              <Column
+                key={plan.childId}
+                plan={plan}
+                family={family}
+                grid={grid}
+                minute={minute}
+                movedFrom={preview?.moves.find(({ from }) => from.childId === plan.childId)?.from}
+              />
+            ))}
+            <Targets
+              family={family}
+              agenda={agenda}
+              grid={grid}
+              selected={selected}
+              onSelect={onSelect}
+            />
+          </View>
+        </Animated.ScrollView>
+        <Rail span={span} agenda={agenda} grid={grid} onSelect={onSelect} />
+      </View>
+    </PinnedSection>
+  );
+};
+
+const styles = StyleSheet.create({
+  wide: { marginHorizontal: SPACE.s - SPACE.m },
+  row: { flexDirection: 'row' },
+  columns: { flexGrow: 0 },
+});

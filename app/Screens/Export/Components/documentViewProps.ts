@@ -1,0 +1,4 @@
+export interface DocumentViewProps {
+  html: string;
+  title: string;
+}

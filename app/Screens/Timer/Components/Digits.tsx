@@ -1,0 +1,44 @@
+import { Copy } from '@Components/Copy';
+import { SPACE } from '@Constants/sizes';
+import { useWords } from '@Contexts/WordsProvider';
+import type { FC } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSecondsLeft } from '../hooks/useSecondsLeft';
+
+interface DigitsProps {
+  targetAt: string;
+}
+
+/** All that renders each second. Its spoken label counts minutes, and is never announced. */
+export const Digits: FC<DigitsProps> = ({ targetAt }) => {
+  const { t, length } = useWords();
+  const seconds = useSecondsLeft(targetAt);
+  const parts = [
+    [String(Math.floor(seconds / 3600)), t('unit.hour')],
+    [String(Math.floor(seconds / 60) % 60).padStart(2, '0'), t('unit.minute')],
+    [String(seconds % 60).padStart(2, '0'), t('unit.second')],
+  ];
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={t('timer.left', { length: length(Math.ceil(seconds / 60)) })}
+      style={styles.digits}
+    >
+      {parts.map(([amount, unit], index) => (
+        <View key={index} aria-hidden style={styles.part}>
+          <Copy size="digits" face="strong">
+            {amount}
+          </Copy>
+          <Copy tone="muted">{unit}</Copy>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  digits: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACE.m },
+  part: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+});

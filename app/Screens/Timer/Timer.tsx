@@ -1,0 +1,97 @@
+import { Button } from '@Components/Button';
+import { Copy } from '@Components/Copy';
+import { Page } from '@Components/Page/Page';
+import { TitleBar } from '@Components/Page/TitleBar';
+import { Swatch } from '@Components/Swatch';
+import { SPACE } from '@Constants/sizes';
+import { useHousehold, useServices } from '@Contexts/HouseholdProvider';
+import { useWords } from '@Contexts/WordsProvider';
+import { localMinuteOf } from '@Planning/calendar';
+import { announce } from '@Services/announce';
+import { dayOf } from '@Services/Household/state';
+import type { RouteProps } from '@Types/routes';
+import { type FC, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CountFromWake } from './Components/CountFromWake';
+import { Digits } from './Components/Digits';
+import { SystemHints } from './Components/SystemHints';
+
+export const Timer: FC<RouteProps<'Timer'>> = ({
+  navigation,
+  route: {
+    params: { childId },
+  },
+}) => {
+  const { t, clock } = useWords();
+  const { household } = useServices();
+  const day = useHousehold((state) => dayOf(state, childId));
+  const session = useHousehold((state) => state.timers[childId]);
+  const state = session?.state ?? 'stopped';
+
+  useEffect(() => {
+    if (state === 'stopped') navigation.popTo('Home');
+  }, [navigation, state]);
+
+  const finishedFor = state === 'finished' && day?.child.name;
+  useEffect(() => {
+    if (finishedFor) announce(t('timer.alertTitle', { name: finishedFor }));
+  }, [finishedFor, t]);
+
+  const header = <TitleBar title={t('timer.title')} />;
+  if (!day || !session || state === 'stopped') return <Page header={header} />;
+
+  const timeOf = (instant: string): { time: string } => ({
+    time: clock(localMinuteOf(new Date(instant))),
+  });
+  return (
+    <Page header={header}>
+      <View style={styles.centre}>
+        <Swatch index={day.child.colorIndex} size={56} />
+        <Copy level={2} size="heading" isCentred>
+          {day.child.name}
+        </Copy>
+        {state === 'running' ? (
+          <Digits targetAt={session.targetAt} />
+        ) : (
+          <Copy size="digits" face="strong" tone="accent" isCentred>
+            {t('timer.napTime')}
+          </Copy>
+        )}
+        <Copy size="heading" tone="accent" isCentred>
+          {t('timer.napAt', timeOf(session.targetAt))}
+        </Copy>
+        <Copy tone="muted" isCentred>
+          {t('timer.since', timeOf(session.startedAt))}
+        </Copy>
+      </View>
+      {state === 'running' && (
+        <>
+          <CountFromWake day={day} session={session} />
+          <SystemHints />
+        </>
+      )}
+      <View style={styles.actions}>
+        <Button
+          icon="rotate-ccw"
+          label={t('timer.reset')}
+          onPress={() => household.startTimer(childId)}
+          style={styles.action}
+        />
+        <Button
+          kind="main"
+          icon="square"
+          label={t('timer.stop')}
+          onPress={() => household.stopTimer(childId)}
+          style={styles.action}
+        />
+      </View>
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.s },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  action: { flexGrow: 1 },
+});

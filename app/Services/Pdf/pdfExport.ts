@@ -1,0 +1,34 @@
+import { PAGE_MARGIN } from '@Constants/paper';
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import Share from 'react-native-share';
+
+import type { PdfExport } from './types';
+
+/** Where expo-print writes. It is in the cache, the only place that Android shares from. */
+const printFolder = (): Directory => new Directory(Paths.cache, 'Print');
+
+export const pdfExport: PdfExport = {
+  share: async ({ html, fileName, paper }) => {
+    const { uri } = await printToFileAsync({
+      html,
+      width: paper.width,
+      height: paper.height,
+      // Only iOS reads these margins; Android takes the document's own.
+      margins: { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN },
+      // Android would otherwise print at the system's text size.
+      textZoom: 100,
+    });
+    // One iOS failure resolves with an error object.
+    if (!uri) throw new Error('No PDF was written');
+
+    const named = new File(printFolder(), `${fileName}.pdf`);
+    await new File(uri).move(named, { overwrite: true });
+    await Share.open({ url: named.uri, type: 'application/pdf', failOnCancel: false });
+  },
+
+  deleteFiles: () => {
+    const folder = printFolder();
+    if (folder.exists) folder.delete();
+  },
+};

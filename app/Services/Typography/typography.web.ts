@@ -1,0 +1,30 @@
+import { largestSizeOf, type Typeface, TYPEFACES } from '@Constants/typeScale';
+import { FontDisplay, loadAsync } from 'expo-font';
+import type { TextStyle } from 'react-native';
+
+import medium from '../../../assets/fonts/HostGrotesk-Medium.ttf';
+import regular from '../../../assets/fonts/HostGrotesk-Regular.ttf';
+import strong from '../../../assets/fonts/HostGrotesk-SemiBold.ttf';
+
+const DEFAULT_ROOT_SIZE = 16;
+
+// Text shows at once, in the system's font until these have come.
+void loadAsync({
+  [TYPEFACES.regular]: { uri: regular, display: FontDisplay.SWAP },
+  [TYPEFACES.medium]: { uri: medium, display: FontDisplay.SWAP },
+  [TYPEFACES.strong]: { uri: strong, display: FontDisplay.SWAP },
+});
+
+export const fontFamilyOf = (face: Typeface): string => `${TYPEFACES[face]}, sans-serif`;
+
+/** In rem, so that text follows the browser's font size. React Native's types know only numbers. */
+export const scalingSize = (size: number, largest = largestSizeOf(size)): TextStyle =>
+  ({
+    fontSize: `min(${size / DEFAULT_ROOT_SIZE}rem, ${largest}px)`,
+    lineHeight: '1.3',
+  }) as unknown as TextStyle;
+
+const textScale =
+  parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_ROOT_SIZE;
+
+export const useSystemTextScale = (): number => textScale;

@@ -1,0 +1,3 @@
+export const announce = (text: string): void => {
+  document.getElementById('announcer')!.textContent = text;
+};

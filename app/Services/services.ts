@@ -1,0 +1,17 @@
+import type { DeviceLocale } from '@Utils/words';
+
+import type { LiveCountdown } from './LiveCountdown/types';
+import type { NapAlert } from './NapAlert/types';
+import type { PdfExport } from './Pdf/types';
+import type { Store } from './Store/types';
+
+/** Everything that the app asks of the device. */
+export interface Services {
+  store: Store;
+  liveCountdown: LiveCountdown;
+  napAlert: NapAlert;
+  pdfExport: PdfExport;
+  readDeviceLocale(): DeviceLocale;
+  newId(): string;
+  now(): Date;
+}

@@ -1,0 +1,91 @@
+import { BLOCK_ICONS, CLASH_ICONS, SWATCH_GLYPHS } from '@Constants/drawings';
+import { PALETTES } from '@Constants/palettes';
+import type { Paper } from '@Constants/paper';
+import { type Block, isRest } from '@Planning/blocks';
+import type { IsoDate } from '@Planning/calendar';
+import type { ChildDay } from '@Planning/child';
+import { combineDays } from '@Planning/familyDay';
+
+import { ageText, blockDetail, blockName, capNote, stageAdvice } from './dayWords';
+import { createFamilyWords } from './familyWords';
+import { safeFileName } from './fileName';
+import { type Html, markup } from './html';
+import { planDocumentStyle } from './planDocumentStyle';
+import { capitalised } from './sentence';
+import type { Words } from './words';
+
+/** One document feeds both the preview and the PDF. */
+export interface PlanDocument {
+  html: string;
+  /** Without its extension. */
+  fileName: string;
+  paper: Paper;
+}
+
+const lineIcon = (path: string): Html =>
+  markup`<svg class="line" viewBox="0 0 24 24" aria-hidden="true"><path d="${path}"/></svg>`;
+
+const blockRow = (words: Words, block: Block): Html => markup`
+<tr class="${isRest(block) ? 'rest' : 'care'}"><th scope="row">${words.range(block)}</th>
+<td>${lineIcon(BLOCK_ICONS[block.type])}${blockName(words, block)} <small>${blockDetail(words, block)}</small></td></tr>`;
+
+const childSection = (words: Words, { child, ageMonths, isDefaultWake, plan }: ChildDay): Html => {
+  const wake = words.t(isDefaultWake ? 'pdf.assumesDefault' : 'pdf.assumes', {
+    time: words.clock(plan.wake),
+  });
+  return markup`
+<section>
+<h2><svg viewBox="0 0 24 24" aria-hidden="true"><path fill="${PALETTES.light.swatches[child.colorIndex]}" d="${SWATCH_GLYPHS[child.colorIndex]}"/></svg>${child.name}</h2>
+<p class="muted">${ageText(words, ageMonths)} · ${wake}</p>
+<table>${plan.blocks.map((block) => blockRow(words, block))}</table>
+<p><small>${capNote(words, plan)} ${stageAdvice(words, plan.stage)}</small></p>
+</section>`;
+};
+
+const familySection = (words: Words, days: readonly ChildDay[]): Html => {
+  const { t } = words;
+  const family = combineDays(days.map((day) => day.plan));
+  const say = createFamilyWords(
+    words,
+    days.map((day) => day.child),
+  );
+  const windows = family.windows.map((window) => markup`<li><b>${say.fullWindow(window)}</b></li>`);
+  const clashes = family.clashes.flatMap((clash) =>
+    say
+      .clashLines(clash)
+      .map(
+        (line) =>
+          markup`<li>${lineIcon(CLASH_ICONS[clash.grade])}${line} <small class="muted">${t(`clash.${clash.grade}`)}</small></li>`,
+      ),
+  );
+  return markup`
+<h2>${t(windows.length > 0 ? 'rest.legend' : 'rest.none')}</h2>
+<ul>${windows}${family.largestGroup && markup`<li>${say.group(family.largestGroup)}</li>`}
+<li>${t('family.inBed', { time: words.clock(family.end) })}</li></ul>
+<h2>${t(clashes.length > 0 ? 'clash.heading' : 'clash.none')}</h2>
+<ul>${clashes}</ul>`;
+};
+
+export const buildPlanDocument = (
+  words: Words,
+  days: readonly ChildDay[],
+  date: IsoDate,
+  paper: Paper,
+): PlanDocument => {
+  const { t } = words;
+  const only = days.length === 1 ? days[0] : undefined;
+  const fileName = safeFileName(t('pdf.title'), only?.child.name ?? t('switcher.everyone'), date);
+  const pairs = days.flatMap((_, index) => (index % 2 ? [] : [days.slice(index, index + 2)]));
+
+  const { markup: html } = markup`<!doctype html>
+<html lang="${words.language}"><head><meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${fileName}</title><style>${planDocumentStyle(paper)}</style></head>
+<body class="${only ? 'alone' : 'family'}">
+<h1>${t('pdf.title')}</h1><p>${capitalised(words.date(date, 'full'))}</p>
+${pairs.map((pair) => markup`<div class="pair">${pair.map((day) => childSection(words, day))}</div>`)}
+${!only && familySection(words, days)}
+<footer class="muted">${t('pdf.footer')}</footer>
+</body></html>`;
+  return { html, fileName, paper };
+};
