@@ -175,6 +175,7 @@ export const en = {
   'clash.handsFullHint': 'A feed or a bedtime is part of it, so a second pair of hands helps.',
   'clash.togetherHint': 'Waking or eating side by side.',
   'clash.none': 'No clashes today',
+  'clash.next': 'The next is at {{time}}',
   'clash.count_one': '{{count}} clash',
   'clash.count_other': '{{count}} clashes',
   'clash.someHandsFull': '{{clashes}}, {{number}} with hands full',
