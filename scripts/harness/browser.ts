@@ -7,7 +7,9 @@ import { chromium, type LaunchOptions } from '@playwright/test';
 export const findChromium = (): string | undefined =>
   [
     process.env.CHROMIUM_PATH,
-    ...(process.env.PATH ?? '').split(path.delimiter).map((folder) => path.join(folder, 'chromium')),
+    ...(process.env.PATH ?? '')
+      .split(path.delimiter)
+      .map((folder: string) => path.join(folder, 'chromium')),
     chromium.executablePath(),
   ].find((file) => file && existsSync(file));
 

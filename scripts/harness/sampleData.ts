@@ -23,7 +23,13 @@ export const sampleId = (index: number): string =>
   `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
 
 /** A shelf that holds this family, written by the app's own store. */
-export const sampleShelf = ({ children, view, settings, pastDays = 0, raw = {} }: Sample): Shelf => {
+export const sampleShelf = ({
+  children,
+  view,
+  settings,
+  pastDays = 0,
+  raw = {},
+}: Sample): Shelf => {
   const shelf = createMemoryShelf();
   const store = createStore(shelf);
   const stamp = `${SAMPLE_DATE}T05:00:00.000Z`;
@@ -32,11 +38,19 @@ export const sampleShelf = ({ children, view, settings, pastDays = 0, raw = {} }
   children.forEach(([name, ageMonths, wake], index) => {
     const childId = sampleId(index);
     const birthDate = addMonths(SAMPLE_DATE, -ageMonths);
-    store.saveChild({ id: childId, name, birthDate, colorIndex: index % 8, sortOrder: index, createdAt: stamp });
+    store.saveChild({
+      id: childId,
+      name,
+      birthDate,
+      colorIndex: index % 8,
+      sortOrder: index,
+      createdAt: stamp,
+    });
     for (let back = pastDays; back >= 0; back--) {
       const date = new Date(Date.parse(stamp) - back * 86_400_000).toISOString().slice(0, 10);
       const wakeTime = back ? '06:45' : wake;
-      if (wakeTime) store.saveDayEntry({ id: sampleId(entries++), childId, date, wakeTime, updatedAt: stamp });
+      if (wakeTime)
+        store.saveDayEntry({ id: sampleId(entries++), childId, date, wakeTime, updatedAt: stamp });
     }
   });
   if (view) store.saveLastView(view);
@@ -51,7 +65,10 @@ export const sampleEntries = (sample: Sample): { name: string; value: string }[]
   return shelf.getAllKeys().map((key) => ({ name: `nap\\${key}`, value: shelf.getString(key)! }));
 };
 
-export const sampleStorage = (url: string, sample: Sample): BrowserContextOptions['storageState'] => ({
+export const sampleStorage = (
+  url: string,
+  sample: Sample,
+): BrowserContextOptions['storageState'] => ({
   cookies: [],
   origins: [{ origin: new URL(url).origin, localStorage: sampleEntries(sample) }],
 });
