@@ -8,7 +8,7 @@ import { Copy } from './Copy';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
-const TONES = { main: 'onButton', plain: 'accent', danger: 'danger' } as const;
+const TONES = { main: 'onButton', plain: 'accent', bare: 'accent', danger: 'danger' } as const;
 
 interface ButtonProps {
   label: string;
@@ -60,5 +60,6 @@ const useSheet = themedSheet((palette) => ({
   tight: { paddingHorizontal: SPACE.xs },
   main: { backgroundColor: palette.button, borderColor: palette.buttonEdge },
   plain: { borderColor: palette.outline },
+  bare: { borderColor: 'transparent', paddingHorizontal: SPACE.xs },
   danger: { borderColor: palette.danger },
 }));

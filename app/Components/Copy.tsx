@@ -1,6 +1,8 @@
 import { largestSizeOf, TYPE_SIZES, type Typeface, type TypeSize } from '@Constants/typeScale';
+import { useLook } from '@Contexts/AppearanceProvider';
 import { themedSheet } from '@Hooks/themedSheet';
 import { fontFamilyOf, scalingSize } from '@Services/Typography/typography';
+import { withWholeRanges } from '@Services/Typography/wholeRanges';
 import type { FC } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
@@ -26,9 +28,12 @@ export const Copy: FC<CopyProps> = ({
   largestScale,
   level,
   style,
+  children,
   ...rest
 }) => {
   const tones = useTones();
+  const { isLargeText } = useLook();
+  const hasRange = typeof children === 'string' && / \S+–/.test(children);
   return (
     <Text
       {...(level && { role: 'heading', 'aria-level': level })}
@@ -43,7 +48,9 @@ export const Copy: FC<CopyProps> = ({
         !!largestScale && scalingSize(TYPE_SIZES[size], TYPE_SIZES[size] * largestScale),
         style,
       ]}
-    />
+    >
+      {hasRange ? withWholeRanges(children, isLargeText) : children}
+    </Text>
   );
 };
 

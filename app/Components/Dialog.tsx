@@ -31,6 +31,7 @@ export const Dialog: FC<DialogProps> = ({ title, onClose, children }) => {
       transparent
       aria-label={title}
       animationType={useReducedMotion() ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
       <View style={[styles.scrim, { paddingTop: top }]} onAccessibilityEscape={onClose}>

@@ -20,9 +20,21 @@ interface RestAnswerProps {
   family: FamilyDay;
 }
 
-const Fact: FC<{ path: string; color: string; text: string }> = ({ path, color, text }) => (
+interface FactProps {
+  path: string;
+  color: string;
+  text: string;
+  detail?: string;
+}
+
+const Fact: FC<FactProps> = ({ path, color, text, detail }) => (
   <IconLine icon={<Drawing path={path} color={color} size={20} />}>
     <Copy>{text}</Copy>
+    {detail && (
+      <Copy size="small" tone="muted">
+        {detail}
+      </Copy>
+    )}
   </IconLine>
 );
 
@@ -32,7 +44,7 @@ export const RestAnswer: FC<RestAnswerProps> = ({ family }) => {
   const say = useFamilyWords();
   const { palette } = useLook();
   const minute = useMinuteOfDay();
-  const { windows, largestGroup, clashes } = family;
+  const { windows, largestGroup } = family;
   const { current, next } = momentIn(windows, minute);
   const main = current ?? next ?? longestOf(windows);
   const lead = current
@@ -40,7 +52,9 @@ export const RestAnswer: FC<RestAnswerProps> = ({ family }) => {
     : next
       ? t('rest.startsIn', { length: length(next.start - minute) })
       : t('rest.over');
-  const isHandsFull = !isInStep(family) && clashes.some((clash) => clash.grade === 'handsFull');
+  const clashes = isInStep(family) ? [] : family.clashes;
+  const isHandsFull = clashes.some((clash) => clash.grade === 'handsFull');
+  const nextClash = momentIn(clashes, minute).next;
 
   return (
     <View style={styles.answer}>
@@ -59,6 +73,7 @@ export const RestAnswer: FC<RestAnswerProps> = ({ family }) => {
           path={CLASH_ICONS[isHandsFull ? 'handsFull' : 'together']}
           color={isHandsFull ? palette.danger : palette.muted}
           text={say.clashCount(family)}
+          detail={nextClash && t('clash.next', { time: clock(nextClash.start) })}
         />
         {windows.map(
           (window, index) =>

@@ -5,7 +5,7 @@ import { SPACE } from '@Constants/sizes';
 import { useWords } from '@Contexts/WordsProvider';
 import type { RestSuggestion } from '@Planning/moreRest';
 import type { FC } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFamilyWords } from '../hooks/useFamilyWords';
 
@@ -18,18 +18,30 @@ interface SuggestionCardProps {
 export const SuggestionCard: FC<SuggestionCardProps> = ({ suggestion, isPreviewing, onToggle }) => {
   const { t } = useWords();
   return (
-    <Card ground="accentTint">
-      <Copy level={2} face="strong" tone="accent">
-        {t('suggestion.title')}
-      </Copy>
+    <Card ground="accentTint" style={styles.card}>
+      <View style={styles.head}>
+        <Copy level={2} face="strong">
+          {t('suggestion.title')}
+        </Copy>
+        <Button
+          kind="bare"
+          icon={isPreviewing ? 'eye-off' : 'eye'}
+          label={t(isPreviewing ? 'suggestion.endPreview' : 'suggestion.preview')}
+          onPress={onToggle}
+        />
+      </View>
       <Copy face="regular">{useFamilyWords().suggestion(suggestion)}</Copy>
-      <Button
-        label={t(isPreviewing ? 'suggestion.endPreview' : 'suggestion.preview')}
-        onPress={onToggle}
-        style={styles.button}
-      />
     </Card>
   );
 };
 
-const styles = StyleSheet.create({ button: { alignSelf: 'flex-start', marginTop: SPACE.xs } });
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: 0 },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.s,
+  },
+});

@@ -29,6 +29,9 @@ export const WakeTimes: FC<WakeTimesProps> = ({ days }) => {
       ))}
       {wake !== undefined && others.length > 0 && (
         <Button
+          kind="bare"
+          icon="copy"
+          style={styles.same}
           label={t('wake.sameForEveryone', { time: clock(wake) })}
           onPress={() =>
             saveWake(
@@ -44,4 +47,5 @@ export const WakeTimes: FC<WakeTimesProps> = ({ days }) => {
 
 const styles = StyleSheet.create({
   list: { gap: SPACE.xs },
+  same: { alignSelf: 'flex-end', marginBottom: -SPACE.s },
 });

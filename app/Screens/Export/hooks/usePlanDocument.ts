@@ -1,7 +1,7 @@
 import { paperFor } from '@Constants/paper';
 import { useHousehold, useServices } from '@Contexts/HouseholdProvider';
 import { useWords } from '@Contexts/WordsProvider';
-import { isIsoDate,type IsoDate } from '@Planning/calendar';
+import { isIsoDate, type IsoDate } from '@Planning/calendar';
 import type { ChildDay } from '@Planning/child';
 import { buildPlanDocument, type PlanDocument } from '@Utils/planDocument';
 import { useMemo, useState } from 'react';

@@ -1,12 +1,15 @@
 import { Copy } from '@Components/Copy';
 import { Drawing } from '@Components/Drawing';
-import { CLASH_ICONS } from '@Constants/drawings';
+import { BLOCK_ICONS, CLASH_ICONS } from '@Constants/drawings';
 import { SPACE } from '@Constants/sizes';
 import { useLook } from '@Contexts/AppearanceProvider';
 import { useWords } from '@Contexts/WordsProvider';
 import { themedSheet } from '@Hooks/themedSheet';
+import type { BlockType } from '@Planning/blocks';
 import { type FC, memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+
+const BLOCK_TYPES = Object.keys(BLOCK_ICONS) as BlockType[];
 
 interface LegendProps {
   hasOptionalNap: boolean;
@@ -43,6 +46,12 @@ const Key: FC<LegendProps> = ({ hasOptionalNap, isPreview }) => {
       {entry(
         t('clash.together'),
         <Drawing path={CLASH_ICONS.together} color={palette.muted} size={16} />,
+      )}
+      {BLOCK_TYPES.map((type) =>
+        entry(
+          t(`block.${type}`),
+          <Drawing path={BLOCK_ICONS[type]} color={palette.blocks[type].ink} size={16} />,
+        ),
       )}
       <Copy size="small" tone="muted" style={styles.hint}>
         {t('family.tapHint')}

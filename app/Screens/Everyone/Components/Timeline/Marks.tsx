@@ -3,6 +3,7 @@ import { DRAWING_SIDE } from '@Constants/drawings';
 import type { Span } from '@Planning/spans';
 import { fontFamilyOf } from '@Services/Typography/typography';
 import { type FC, memo, type PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 
 import type { FaceLabel } from './blockFace';
@@ -20,6 +21,7 @@ export const Strip: FC<StripProps> = ({ span, width, grid: { minuteHeight }, chi
   return (
     <Svg
       aria-hidden
+      style={styles.strip}
       width={width}
       height={height}
       viewBox={`0 ${span.start * minuteHeight} ${width} ${height}`}
@@ -63,3 +65,5 @@ const IconPath: FC<MarkProps & { path: string; x: number; y: number }> = ({
   />
 );
 export const Mark = memo(IconPath);
+
+const styles = StyleSheet.create({ strip: { flexShrink: 0 } });

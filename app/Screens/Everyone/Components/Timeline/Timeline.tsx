@@ -19,7 +19,7 @@ import { Rail } from './Rail';
 import { Targets } from './Targets';
 
 /** How much of the day before a previewed window stays in view above it. */
-const LEAD_IN_MINUTES = 150;
+const LEAD_IN_MINUTES = 210;
 
 interface TimelineProps {
   family: FamilyDay;
