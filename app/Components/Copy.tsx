@@ -64,7 +64,7 @@ const useTones = themedSheet((palette) => ({
 
 const styles = StyleSheet.create({
   // A name in a right-to-left script must not turn the sentence around it.
-  text: { flexShrink: 1, maxWidth: '100%', writingDirection: 'ltr' },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%', writingDirection: 'ltr' },
   centred: { textAlign: 'center' },
   small: scalingSize(TYPE_SIZES.small),
   body: scalingSize(TYPE_SIZES.body),

@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
   },
   wrapping: { flexWrap: 'wrap' },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, maxWidth: '100%' },
   actions: { flexDirection: 'row', marginLeft: 'auto', marginRight: -SPACE.s },
 });

@@ -23,14 +23,18 @@ export const WakeEditor: FC<WakeEditorProps> = ({ day: { plan, isDefaultWake } }
   const entry = useWakeEntry(plan);
   return (
     <View style={styles.editor}>
-      <Copy aria-hidden={!isDefaultWake} tone="muted">
+      <Copy aria-hidden={!isDefaultWake} tone="muted" style={styles.label}>
         {t(isDefaultWake ? 'wake.default' : 'wake.label')}
       </Copy>
       <View style={[styles.controls, !isLargeText && styles.row]}>
         <View style={!isLargeText && styles.field}>
           <WakePicker label={t('wake.label')} wake={plan.wake} entry={entry} />
         </View>
-        <Button label={t('wake.now')} onPress={() => entry.enter(localMinuteOf(now()))} />
+        <Button
+          label={t('wake.now')}
+          onPress={() => entry.enter(localMinuteOf(now()))}
+          style={styles.now}
+        />
       </View>
       <WakeNote plan={plan} entry={entry} />
     </View>
@@ -38,8 +42,10 @@ export const WakeEditor: FC<WakeEditorProps> = ({ day: { plan, isDefaultWake } }
 };
 
 const styles = StyleSheet.create({
-  editor: { gap: SPACE.xs },
+  editor: { gap: SPACE.s },
+  label: { marginBottom: -SPACE.xs },
   controls: { gap: SPACE.s },
   row: { flexDirection: 'row', flexWrap: 'wrap' },
-  field: { flexGrow: 1, minWidth: 135 },
+  now: { flexGrow: 1, paddingHorizontal: SPACE.s },
+  field: { flexGrow: 1, minWidth: 125 },
 });

@@ -46,6 +46,6 @@ export const WakeTimes: FC<WakeTimesProps> = ({ days }) => {
 };
 
 const styles = StyleSheet.create({
-  list: { gap: SPACE.xs },
-  same: { alignSelf: 'flex-end', marginBottom: -SPACE.s },
+  list: { gap: SPACE.s },
+  same: { alignSelf: 'flex-end', marginVertical: -SPACE.xs },
 });

@@ -3,5 +3,5 @@ import type { FC } from 'react';
 import type { DocumentViewProps } from './documentViewProps';
 
 export const DocumentView: FC<DocumentViewProps> = ({ html, title }) => (
-  <iframe title={title} srcDoc={html} sandbox="allow-same-origin" style={{ flex: 1, border: 0 }} />
+  <iframe title={title} srcDoc={html} style={{ flex: 1, border: 0 }} />
 );
