@@ -11,6 +11,8 @@ export type SampleChild = [name: string, ageMonths: number, wake?: string];
 
 export interface Sample {
   children: SampleChild[];
+  /** The date that ages and wake times count from. */
+  today?: string;
   view?: string;
   settings?: Settings;
   /** Gives each child a wake time on this many days before today. */
@@ -27,17 +29,18 @@ export const sampleShelf = ({
   children,
   view,
   settings,
+  today = SAMPLE_DATE,
   pastDays = 0,
   raw = {},
 }: Sample): Shelf => {
   const shelf = createMemoryShelf();
   const store = createStore(shelf);
-  const stamp = `${SAMPLE_DATE}T05:00:00.000Z`;
+  const stamp = `${today}T05:00:00.000Z`;
   let entries = children.length;
 
   children.forEach(([name, ageMonths, wake], index) => {
     const childId = sampleId(index);
-    const birthDate = addMonths(SAMPLE_DATE, -ageMonths);
+    const birthDate = addMonths(today, -ageMonths);
     store.saveChild({
       id: childId,
       name,

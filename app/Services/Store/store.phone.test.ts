@@ -1,0 +1,161 @@
+import fc from 'fast-check';
+
+import { createStore } from './createStore';
+import { openDeviceShelf } from './deviceShelf';
+import version1 from './fixtures/version1.json';
+import { createMemoryShelf } from './memoryShelf';
+
+const ZOE = '7b0c1f0e-5a53-4c59-9d0e-3f1f6f6f0a01';
+const MISAKI = '2e9d44aa-0c0b-4f4e-8a55-91b2c7d1be02';
+const JANUARY = `days:${ZOE}:2027-01`;
+
+const everythingIn = (store) => ({
+  children: store.children(),
+  days: ['2026-12-31', '2027-01-05', '2027-01-06'].map((date) => store.dayEntry(ZOE, date)),
+  timer: store.timer(ZOE),
+  settings: store.settings(),
+  view: store.lastView(),
+});
+
+const contentsOf = (shelf) =>
+  Object.fromEntries(shelf.getAllKeys().map((key) => [key, shelf.getString(key)]));
+
+describe.each([
+  ['MMKV', openDeviceShelf],
+  ['memory', createMemoryShelf],
+])('the store on %s', (_, openShelf) => {
+  const open = (contents) => {
+    const shelf = openShelf();
+    shelf.clearAll();
+    for (const [key, text] of Object.entries(contents)) shelf.set(key, text);
+    return { shelf, store: createStore(shelf) };
+  };
+
+  test('opens what version 1 stored, whole', () => {
+    const { store } = open(version1);
+    expect(everythingIn(store)).toEqual({
+      children: [
+        {
+          id: ZOE,
+          name: 'Zoë 🦊',
+          birthDate: '2024-11-06',
+          colorIndex: 3,
+          sortOrder: 0,
+          createdAt: '2026-12-30T18:04:11.120Z',
+        },
+        {
+          id: MISAKI,
+          name: '美咲',
+          birthDate: '2026-08-31',
+          colorIndex: 0,
+          sortOrder: 1,
+          createdAt: '2026-12-30T18:05:40.000Z',
+        },
+      ],
+      days: [
+        expect.objectContaining({ wakeTime: '09:30' }),
+        expect.objectContaining({ wakeTime: '05:00' }),
+        {
+          id: 'c1a0e0f2-6d0e-4b7a-b1de-000000000003',
+          childId: ZOE,
+          date: '2027-01-06',
+          wakeTime: '06:30',
+          updatedAt: '2027-01-06T05:31:00.000Z',
+        },
+      ],
+      timer: {
+        childId: ZOE,
+        startedAt: '2027-01-06T05:30:00.000Z',
+        targetAt: '2027-01-06T11:00:00.000Z',
+        state: 'running',
+        liveActivityId: '4F6C0B0A',
+      },
+      settings: { language: 'nl', use24h: true },
+      view: 'everyone',
+    });
+    expect(store.unreadable()).toEqual([]);
+  });
+
+  test('writes at once, under the keys of version 1', () => {
+    const saved = everythingIn(open(version1).store);
+    const { shelf, store } = open({});
+    saved.children.forEach(store.saveChild);
+    saved.days.forEach(store.saveDayEntry);
+    store.saveTimer(saved.timer);
+    store.saveSettings(saved.settings);
+    store.saveLastView(saved.view);
+    expect(everythingIn(createStore(shelf))).toEqual(saved);
+    expect(shelf.getAllKeys().sort()).toEqual(Object.keys(version1).sort());
+  });
+
+  test('keeps one entry for a child and date', () => {
+    const { shelf, store } = open(version1);
+    store.saveDayEntry({ ...store.dayEntry(ZOE, '2027-01-06'), wakeTime: '07:10' });
+    expect(shelf.getString(JANUARY).match(/^\S+ \S+/gm)).toEqual([
+      '2027-01-05 05:00',
+      '2027-01-06 07:10',
+    ]);
+  });
+
+  test('deletes a child with all that is theirs, and everything on request', () => {
+    const { shelf, store } = open({ ...version1, [`unreadable:1:${JANUARY}`]: '?' });
+    store.deleteChild(ZOE);
+    expect(shelf.getAllKeys().sort()).toEqual([`child:${MISAKI}`, 'settings', 'version', 'view']);
+    store.deleteAll();
+    expect(shelf.getAllKeys()).toEqual([]);
+  });
+
+  test('a damaged line costs only its day, and is copied aside before a write', () => {
+    const damaged = version1[JANUARY].replace('05:00', '5 o’clock');
+    const { shelf, store } = open({ ...version1, [JANUARY]: damaged });
+    const entry = store.dayEntry(ZOE, '2027-01-06');
+    expect([entry.wakeTime, store.unreadable()]).toEqual(['06:30', ['wake']]);
+    store.saveDayEntry(entry);
+    expect(shelf.getString(`unreadable:1:${JANUARY}`)).toBe(damaged);
+    expect(store.unreadable()).toEqual([]);
+  });
+
+  test('any damage to any record is reported, costs no other record, and is kept', () => {
+    const damages = fc
+      .tuple(
+        fc.constantFrom(...Object.keys(version1)),
+        fc.oneof(
+          fc.nat(40),
+          fc.constantFrom('null', '[]', '{}', 'true', '-1', '{"id":7}', '\u0000'),
+        ),
+      )
+      .map(([key, damage]) => [
+        key,
+        typeof damage === 'number' ? version1[key].slice(0, damage % version1[key].length) : damage,
+      ]);
+    fc.assert(
+      fc.property(damages, ([key, damaged]) => {
+        const others = { ...version1 };
+        delete others[key];
+        const withoutIt = everythingIn(open(others).store);
+        const { shelf, store } = open({ ...others, [key]: damaged });
+        expect(store.isFromNewerVersion()).toBe(false);
+        expect(everythingIn(store)).toEqual(withoutIt);
+        expect(store.unreadable()).toHaveLength(1);
+        store.setAsideUnreadable();
+        expect(contentsOf(shelf)).toEqual({ ...others, [`unreadable:1:${key}`]: damaged });
+      }),
+      { seed: 1, numRuns: 150 },
+    );
+  });
+
+  test('leaves data from a newer version untouched', () => {
+    const newer = { ...version1, version: '2' };
+    const { shelf, store } = open(newer);
+    expect(store.isFromNewerVersion()).toBe(true);
+    for (const write of [
+      () => store.saveLastView('a'),
+      () => store.deleteChild(ZOE),
+      store.deleteAll,
+      store.setAsideUnreadable,
+    ]) {
+      expect(write).toThrow('newer version');
+    }
+    expect(contentsOf(shelf)).toEqual(newer);
+  });
+});

@@ -1,0 +1,72 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { openDeviceShelf } from '@Services/Store/deviceShelf';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Alert, AppState, Dimensions, Platform } from 'react-native';
+
+import { App } from '../App';
+import { sampleShelf } from '../scripts/harness/sampleData';
+import { resetSystem } from './nativeFakes';
+
+// Under Jest each MMKV instance is a memory of its own, so the app and the test share one.
+jest.mock('@Services/Store/deviceShelf', () => {
+  const shelf = jest.requireActual('@Services/Store/deviceShelf').openDeviceShelf();
+  return { openDeviceShelf: () => shelf };
+});
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.useFakeTimers({ now: new Date(2027, 0, 6, 7, 0) });
+  jest.spyOn(Alert, 'alert').mockImplementation(() => undefined);
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  resetSystem();
+});
+
+export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export const launch = async (sample?) => {
+  if (sample) {
+    const [from, to] = [sampleShelf(sample), openDeviceShelf()];
+    to.clearAll();
+    for (const key of from.getAllKeys()) to.set(key, from.getString(key));
+  }
+  render(<App />);
+  await wait();
+};
+
+export const press = async (name) => {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await wait();
+};
+
+export const returnToApp = async () => {
+  const [, listener] = AppState.addEventListener.mock.calls.at(-1);
+  await act(async () => listener('active'));
+  await wait();
+};
+
+export const menu = () => screen.UNSAFE_getByType('MenuView').props;
+
+export const choose = async (title) => {
+  const { id } = menu().actions.find((action) => action.title === title);
+  await act(async () => menu().onPressAction({ nativeEvent: { event: id } }));
+  await wait();
+};
+
+/** The options that the platform's picker was last given. */
+export const picker = () =>
+  Platform.OS === 'ios'
+    ? screen.UNSAFE_getByType('SystemPicker').props
+    : DateTimePickerAndroid.open.mock.lastCall[0];
+
+export const pick = async (field, date) => {
+  await press(field);
+  await act(async () => picker().onValueChange({}, date));
+  if (Platform.OS === 'ios') await press('Done');
+};
+
+export const answer = async (text) => {
+  await act(async () =>
+    Alert.alert.mock.lastCall[2].find((button) => button.text === text).onPress(),
+  );
+  await wait();
+};
