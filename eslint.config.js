@@ -77,6 +77,7 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['bench/probe.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['app/**/*.{ts,tsx}', 'App.tsx'],
     ignores: TESTS,
