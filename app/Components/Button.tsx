@@ -1,7 +1,7 @@
 import { RADIUS, SPACE } from '@Constants/sizes';
 import { useLook } from '@Contexts/AppearanceProvider';
 import { themedSheet } from '@Hooks/themedSheet';
-import type { FC } from 'react';
+import { type FC, memo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Copy } from './Copy';
@@ -19,14 +19,7 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export const Button: FC<ButtonProps> = ({
-  label,
-  onPress,
-  kind = 'plain',
-  icon,
-  isBusy,
-  style,
-}) => {
+const Pill: FC<ButtonProps> = ({ label, onPress, kind = 'plain', icon, isBusy, style }) => {
   const styles = useSheet();
   const { isLargeText } = useLook();
   return (
@@ -45,6 +38,8 @@ export const Button: FC<ButtonProps> = ({
     </Tappable>
   );
 };
+
+export const Button = memo(Pill);
 
 const useSheet = themedSheet((palette) => ({
   button: {

@@ -1,10 +1,11 @@
-import { Copy } from '@Components/Copy';
-import { Swatch } from '@Components/Swatch';
 import { SPACE } from '@Constants/sizes';
 import type { TypeSize } from '@Constants/typeScale';
 import type { Child } from '@Planning/child';
 import { type FC, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { Copy } from './Copy';
+import { Swatch } from './Swatch';
 
 interface ChildTagProps {
   child: Child;

@@ -3,7 +3,7 @@ import { useLook } from '@Contexts/AppearanceProvider';
 import { themedSheet } from '@Hooks/themedSheet';
 import { fontFamilyOf, scalingSize } from '@Services/Typography/typography';
 import { withWholeRanges } from '@Services/Typography/wholeRanges';
-import type { FC } from 'react';
+import { type FC, memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 export type Tone = 'text' | 'muted' | 'accent' | 'danger' | 'onButton';
@@ -19,8 +19,7 @@ interface CopyProps extends TextProps {
   level?: 1 | 2 | 3;
 }
 
-/** All text of the app: in its typeface and palette, and as large as the system asks. */
-export const Copy: FC<CopyProps> = ({
+const ThemedText: FC<CopyProps> = ({
   size = 'body',
   face = 'medium',
   tone = 'text',
@@ -53,6 +52,9 @@ export const Copy: FC<CopyProps> = ({
     </Text>
   );
 };
+
+/** All text of the app: in its typeface and palette, and as large as the system asks. */
+export const Copy = memo(ThemedText);
 
 const useTones = themedSheet((palette) => ({
   text: { color: palette.text },

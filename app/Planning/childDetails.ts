@@ -1,7 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod/v3';
 
-import { addMonths, isIsoDate,type IsoDate } from './calendar';
+import { addMonths, isIsoDate, type IsoDate } from './calendar';
 import { type Child, SWATCH_COUNT } from './child';
 
 export type ChildDetails = Pick<Child, 'name' | 'birthDate' | 'colorIndex'>;

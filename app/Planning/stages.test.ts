@@ -1,5 +1,6 @@
 import { planDay } from './dayPlan';
-import { stageForAge, STAGES, stageSchema } from './stages';
+import { stageForAge, STAGES } from './stages';
+import { stageSchema } from './stageSchema';
 
 /** The ranges of docs/planning.md: awake window in minutes, day sleep and all sleep in hours. */
 const RANGES = [
@@ -47,7 +48,8 @@ test('day sleep never grows, and bedtime comes 15 minutes earlier in each of sta
   ]);
 });
 
-test('a stage whose lists disagree is refused', () => {
+test('the table is valid, and a stage whose lists disagree is not', () => {
+  expect(stageSchema.array().parse(STAGES)).toEqual(STAGES);
   expect(stageSchema.safeParse({ ...STAGES[4], napCount: 3 }).success).toBe(false);
   expect(stageSchema.safeParse({ ...STAGES[4], awakeWindowsMin: [60] }).success).toBe(false);
 });

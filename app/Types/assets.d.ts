@@ -1,4 +1,5 @@
 declare module '*.ttf' {
-  const asset: number;
+  /** In a browser, its address. */
+  const asset: string;
   export default asset;
 }

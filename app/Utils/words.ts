@@ -1,5 +1,6 @@
 import { type Language, languageOfTag } from '@Locales/languages';
 import type { Translate } from '@Locales/translation';
+import { rememberingTexts } from '@Locales/translator';
 import { type IsoDate, toHhMm } from '@Planning/calendar';
 import type { Span } from '@Planning/spans';
 import type { Settings } from '@Types/records';
@@ -54,7 +55,7 @@ export const phrasingFor = (settings: Settings | undefined, device: DeviceLocale
 };
 
 export const createWords = (phrasing: Phrasing, translate: TFunction): Words => {
-  const t = translate as Translate;
+  const t = rememberingTexts(translate);
   const dateFormats: Partial<Record<keyof typeof DATE_STYLES, Intl.DateTimeFormat>> = {};
   const hourUnit = t('unit.hour');
   const minuteUnit = t('unit.minute');

@@ -8,6 +8,7 @@ import { ageInMonths } from '@Planning/calendar';
 import type { Child } from '@Planning/child';
 import type { FC } from 'react';
 
+import { AfterFirstFrame } from './Components/AfterFirstFrame';
 import { DayPlanView } from './Components/DayPlanView';
 
 interface DayProps {
@@ -22,8 +23,14 @@ export const Day: FC<DayProps> = ({ child }) => {
     <Page header={<SwitcherBar child={child} />}>
       <TodayLine />
       <DayPlanView childId={child.id} />
-      <StageCard birthDate={child.birthDate} ageMonths={ageMonths} colorIndex={child.colorIndex} />
-      <ExportButton childId={child.id} />
+      <AfterFirstFrame>
+        <StageCard
+          birthDate={child.birthDate}
+          ageMonths={ageMonths}
+          colorIndex={child.colorIndex}
+        />{' '}
+        <ExportButton childId={child.id} />
+      </AfterFirstFrame>
     </Page>
   );
 };

@@ -1,5 +1,4 @@
 import { largestSizeOf, type Typeface, TYPEFACES } from '@Constants/typeScale';
-import { FontDisplay, loadAsync } from 'expo-font';
 import type { TextStyle } from 'react-native';
 
 import medium from '../../../assets/fonts/HostGrotesk-Medium.ttf';
@@ -9,11 +8,11 @@ import strong from '../../../assets/fonts/HostGrotesk-SemiBold.ttf';
 const DEFAULT_ROOT_SIZE = 16;
 
 // Text shows at once, in the system's font until these have come.
-void loadAsync({
-  [TYPEFACES.regular]: { uri: regular, display: FontDisplay.SWAP },
-  [TYPEFACES.medium]: { uri: medium, display: FontDisplay.SWAP },
-  [TYPEFACES.strong]: { uri: strong, display: FontDisplay.SWAP },
-});
+for (const [face, url] of Object.entries({ regular, medium, strong })) {
+  document.fonts.add(
+    new FontFace(TYPEFACES[face as Typeface], `url("${url}")`, { display: 'swap' }),
+  );
+}
 
 export const fontFamilyOf = (face: Typeface): string => `${TYPEFACES[face]}, sans-serif`;
 

@@ -1,16 +1,16 @@
 import { BlockCard } from '@Components/BlockCard';
-import { Copy } from '@Components/Copy';
 import { SPACE } from '@Constants/sizes';
 import { useMinuteOfDay } from '@Contexts/ClockProvider';
 import { useWords } from '@Contexts/WordsProvider';
-import { themedSheet } from '@Hooks/themedSheet';
 import { isRest } from '@Planning/blocks';
 import { awakeWindowsOf, type DayPlan } from '@Planning/dayPlan';
 import { holds, lengthOf } from '@Planning/spans';
 import { spokenBlock } from '@Utils/dayWords';
 import { withCommas } from '@Utils/sentence';
 import type { FC } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { AwakeStretch } from './AwakeStretch';
 
 interface BlockListProps {
   plan: DayPlan;
@@ -19,7 +19,6 @@ interface BlockListProps {
 export const BlockList: FC<BlockListProps> = ({ plan }) => {
   const words = useWords();
   const { t } = words;
-  const styles = useSheet();
   const minute = useMinuteOfDay();
   const awakeWindows = awakeWindowsOf(plan);
 
@@ -39,13 +38,7 @@ export const BlockList: FC<BlockListProps> = ({ plan }) => {
             aria-label={withCommas(spokenBlock(words, block), isNow && t('day.now'), awake)}
           >
             <BlockCard block={block} isNow={isNow} />
-            {awake && (
-              <View style={styles.awake}>
-                <Copy size="small" tone="muted">
-                  {awake}
-                </Copy>
-              </View>
-            )}
+            {awake && <AwakeStretch text={awake} />}
           </View>
         );
       })}
@@ -53,14 +46,4 @@ export const BlockList: FC<BlockListProps> = ({ plan }) => {
   );
 };
 
-const useSheet = themedSheet((palette) => ({
-  list: { gap: SPACE.xs },
-  awake: {
-    marginTop: SPACE.xs,
-    marginLeft: 26,
-    paddingLeft: 28,
-    paddingVertical: SPACE.xs,
-    borderLeftWidth: 2,
-    borderColor: palette.rule,
-  },
-}));
+const styles = StyleSheet.create({ list: { gap: SPACE.xs } });

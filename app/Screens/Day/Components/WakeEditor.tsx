@@ -6,6 +6,7 @@ import { SPACE } from '@Constants/sizes';
 import { useLook } from '@Contexts/AppearanceProvider';
 import { useServices } from '@Contexts/HouseholdProvider';
 import { useWords } from '@Contexts/WordsProvider';
+import { useSteadyHandler } from '@Hooks/useSteadyHandler';
 import { useWakeEntry } from '@Hooks/useWakeEntry';
 import { localMinuteOf } from '@Planning/calendar';
 import type { ChildDay } from '@Planning/child';
@@ -21,6 +22,7 @@ export const WakeEditor: FC<WakeEditorProps> = ({ day: { plan, isDefaultWake } }
   const { now } = useServices();
   const { isLargeText } = useLook();
   const entry = useWakeEntry(plan);
+  const enterNow = useSteadyHandler(() => entry.enter(localMinuteOf(now())));
   return (
     <View style={styles.editor}>
       <Copy aria-hidden={!isDefaultWake} tone="muted" style={styles.label}>
@@ -30,11 +32,7 @@ export const WakeEditor: FC<WakeEditorProps> = ({ day: { plan, isDefaultWake } }
         <View style={!isLargeText && styles.field}>
           <WakePicker label={t('wake.label')} wake={plan.wake} entry={entry} />
         </View>
-        <Button
-          label={t('wake.now')}
-          onPress={() => entry.enter(localMinuteOf(now()))}
-          style={styles.now}
-        />
+        <Button label={t('wake.now')} onPress={enterNow} style={styles.now} />
       </View>
       <WakeNote plan={plan} entry={entry} />
     </View>

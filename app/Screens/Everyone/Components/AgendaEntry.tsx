@@ -3,7 +3,6 @@ import type { AgendaItem } from '@Planning/familyDay';
 import type { FC } from 'react';
 
 import { useFamilyWords } from '../hooks/useFamilyWords';
-import { ChildTag } from './ChildTag';
 import { ClashCard } from './ClashCard';
 import { WindowCard } from './WindowCard';
 
@@ -19,7 +18,7 @@ export const AgendaEntry: FC<AgendaEntryProps> = ({ item, isNow }) => {
   return (
     <BlockCard
       block={item.block}
-      owner={<ChildTag child={say.childOf(item.block.childId)} size="small" />}
+      owner={say.childOf(item.block.childId)}
       note={say.busyNote(item.busyChildIds)}
       isNow={isNow}
     />

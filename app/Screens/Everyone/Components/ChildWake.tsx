@@ -1,3 +1,4 @@
+import { ChildTag } from '@Components/ChildTag';
 import { Copy } from '@Components/Copy';
 import { WakeNote } from '@Components/WakeNote';
 import { WakePicker } from '@Components/WakePicker';
@@ -8,8 +9,6 @@ import { useWakeEntry, type WakeEntry } from '@Hooks/useWakeEntry';
 import type { ChildDay } from '@Planning/child';
 import { type FC, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-import { ChildTag } from './ChildTag';
 
 interface ChildWakeProps {
   day: ChildDay;

@@ -4,25 +4,22 @@ import { Dock } from '@Components/Page/Dock';
 import { SPACE } from '@Constants/sizes';
 import { useLook } from '@Contexts/AppearanceProvider';
 import { useWords } from '@Contexts/WordsProvider';
-import type { AgendaItem } from '@Planning/familyDay';
-import type { RestSuggestion } from '@Planning/moreRest';
 import type { FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCombinedDay } from '../hooks/useCombinedDay';
 import { useFamilyWords } from '../hooks/useFamilyWords';
 import { AgendaEntry } from './AgendaEntry';
 
-interface FamilyDockProps {
-  selected?: AgendaItem;
-  preview?: RestSuggestion;
-  onClose: () => void;
-}
-
 /** The details of what was tapped on the timeline, and a reminder that a preview is not the plan. */
-export const FamilyDock: FC<FamilyDockProps> = ({ selected, preview, onClose }) => {
+export const FamilyDock: FC = () => {
   const { t } = useWords();
   const say = useFamilyWords();
   const { isLargeText } = useLook();
+  const { selected, shown, setSelection, setPreviewing } = useCombinedDay();
+  const { preview } = shown;
+  if (!selected && !preview) return null;
+
   return (
     <Dock>
       <View style={isLargeText ? styles.stack : styles.row}>
@@ -41,7 +38,7 @@ export const FamilyDock: FC<FamilyDockProps> = ({ selected, preview, onClose }) 
         <IconButton
           icon="x"
           label={t(selected ? 'action.close' : 'suggestion.endPreview')}
-          onPress={onClose}
+          onPress={() => (selected ? setSelection(undefined) : setPreviewing(false))}
         />
       </View>
     </Dock>

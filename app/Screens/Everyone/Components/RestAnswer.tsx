@@ -10,7 +10,7 @@ import { useWords } from '@Contexts/WordsProvider';
 import { type FamilyDay, isInStep } from '@Planning/familyDay';
 import { momentIn } from '@Planning/moment';
 import { longestOf } from '@Planning/spans';
-import type { FC } from 'react';
+import { type FC, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFamilyWords } from '../hooks/useFamilyWords';
@@ -27,7 +27,7 @@ interface FactProps {
   detail?: string;
 }
 
-const Fact: FC<FactProps> = ({ path, color, text, detail }) => (
+const FactLine: FC<FactProps> = ({ path, color, text, detail }) => (
   <IconLine icon={<Drawing path={path} color={color} size={20} />}>
     <Copy>{text}</Copy>
     {detail && (
@@ -37,6 +37,7 @@ const Fact: FC<FactProps> = ({ path, color, text, detail }) => (
     )}
   </IconLine>
 );
+const Fact = memo(FactLine);
 
 /** What the parent came for: the next break, the clashes, and the rest of the day's breaks. */
 export const RestAnswer: FC<RestAnswerProps> = ({ family }) => {

@@ -2,4 +2,4 @@ import { createProvidedContext } from '@Contexts/providedContext';
 import type { FamilyWords } from '@Utils/familyWords';
 
 export const [FamilyWordsContext, useFamilyWords] =
-  createProvidedContext<FamilyWords>('CombinedDay');
+  createProvidedContext<FamilyWords>('CombinedDayProvider');

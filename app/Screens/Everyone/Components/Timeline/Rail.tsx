@@ -20,7 +20,7 @@ interface RailProps {
   span: Span;
   agenda: AgendaItem[];
   grid: Grid;
-  onSelect: (item: AgendaItem) => void;
+  onSelect: (itemKey: string) => void;
 }
 
 /** Stays at the right of the columns, with each band's length and each clash's marker. */
@@ -76,7 +76,7 @@ export const Rail: FC<RailProps> = ({ span, agenda, grid, onSelect }) => {
         return (
           <Target
             key={item.key}
-            item={item}
+            itemKey={item.key}
             left={0}
             width={width}
             top={(reach.start - span.start) * minuteHeight}

@@ -9,14 +9,14 @@ import { StyleSheet, View } from 'react-native';
 import { useFamilyWords } from '../../hooks/useFamilyWords';
 import { drawnSpan, type Grid } from './grid';
 import { reachOf } from './spacing';
-import { Target } from './Target';
+import { type Frame, Target } from './Target';
 
 interface TargetsProps {
   family: FamilyDay;
   agenda: AgendaItem[];
   grid: Grid;
   selected?: AgendaItem;
-  onSelect: (item: AgendaItem) => void;
+  onSelect: (itemKey: string) => void;
 }
 
 /** The agenda, laid over the columns, and a ring around what is selected. */
@@ -26,12 +26,9 @@ export const Targets: FC<TargetsProps> = ({ family, agenda, grid, selected, onSe
   const styles = useSheet();
   const { columnWidth, minuteHeight } = grid;
   const { plans } = family;
-  const origin = drawnSpan(family).start;
+  const drawn = drawnSpan(family);
 
-  const frameOf = (
-    item: AgendaItem,
-    isGrown: boolean,
-  ): Record<'left' | 'top' | 'width' | 'height', number> => {
+  const frameOf = (item: AgendaItem, isGrown: boolean): Frame => {
     let span: Span = item;
     let across = { left: 0, width: columnWidth * plans.length };
     if (item.kind === 'block') {
@@ -43,26 +40,28 @@ export const Targets: FC<TargetsProps> = ({ family, agenda, grid, selected, onSe
     }
     return {
       ...across,
-      top: (span.start - origin) * minuteHeight,
+      top: span.start * minuteHeight,
       height: lengthOf(span) * minuteHeight,
     };
   };
 
+  // The layer starts at midnight, so an earlier start of the day moves it and no target.
   return (
-    <>
+    <View style={[StyleSheet.absoluteFill, { top: -drawn.start * minuteHeight }]}>
       {selected && <View style={[styles.ring, frameOf(selected, false)]} />}
       <View role="list" aria-label={t('family.timeline')} style={StyleSheet.absoluteFill}>
         {agenda.map((item) => (
           <Target
             key={item.key}
             {...frameOf(item, true)}
-            item={item}
+            itemKey={item.key}
+            isInFront={item.kind === 'block'}
             label={say.spoken(item)}
             onSelect={onSelect}
           />
         ))}
       </View>
-    </>
+    </View>
   );
 };
 

@@ -5,6 +5,7 @@ import { useLook } from '@Contexts/AppearanceProvider';
 import { useMinuteOfDay } from '@Contexts/ClockProvider';
 import { useWords } from '@Contexts/WordsProvider';
 import { useScrollOffset } from '@Hooks/useScrollOffset';
+import { useSteadyHandler } from '@Hooks/useSteadyHandler';
 import type { AgendaItem, FamilyDay } from '@Planning/familyDay';
 import type { RestSuggestion } from '@Planning/moreRest';
 import { type FC, useEffect, useEffectEvent, useMemo, useRef } from 'react';
@@ -41,6 +42,10 @@ export const Timeline: FC<TimelineProps> = ({ family, agenda, preview, selected,
   const width = Math.min(useWindowDimensions().width - left - right, WIDEST_PAGE) - 2 * SPACE.s;
   const columns = family.plans.length;
   const grid = useMemo(() => gridFor(width, columns, textScale), [width, columns, textScale]);
+
+  const selectKey = useSteadyHandler((key: string) =>
+    onSelect(agenda.find((item) => item.key === key)!),
+  );
 
   const body = useRef<View>(null);
   const { reveal } = usePageScroll();
@@ -80,11 +85,11 @@ export const Timeline: FC<TimelineProps> = ({ family, agenda, preview, selected,
               agenda={agenda}
               grid={grid}
               selected={selected}
-              onSelect={onSelect}
+              onSelect={selectKey}
             />
           </View>
         </Animated.ScrollView>
-        <Rail span={span} agenda={agenda} grid={grid} onSelect={onSelect} />
+        <Rail span={span} agenda={agenda} grid={grid} onSelect={selectKey} />
       </View>
     </PinnedSection>
   );
