@@ -1,13 +1,11 @@
 import type { DeviceLocale } from '@Utils/words';
-import { getLocales } from 'expo-localization';
-
-import { prefers24Hours } from './hourCycle';
+import { getCalendars, getLocales } from 'expo-localization';
 
 export const readDeviceLocale = (): DeviceLocale => {
   const locales = getLocales();
   return {
     tags: locales.map((locale) => locale.languageTag),
     region: locales[0].regionCode,
-    use24h: prefers24Hours(),
+    use24h: getCalendars()[0].uses24hourClock ?? true,
   };
 };

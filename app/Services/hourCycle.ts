@@ -1,3 +1,0 @@
-import { getCalendars } from 'expo-localization';
-
-export const prefers24Hours = (): boolean => getCalendars()[0].uses24hourClock ?? true;
