@@ -15,7 +15,7 @@ interface IconProps {
 
 const SizedIcon: FC<IconProps> = ({ name, tone = 'text', size = 20 }) => (
   <View aria-hidden style={{ width: size, height: size }}>
-    <Feather name={name} size={size} color={useLook().palette[tone]} />
+    <Feather name={name} size={size} color={useLook().palette[tone]} style={{ lineHeight: size }} />
   </View>
 );
 

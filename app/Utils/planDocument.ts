@@ -59,11 +59,13 @@ const familySection = (words: Words, days: readonly ChildDay[]): Html => {
       ),
   );
   return markup`
-<h2>${t(windows.length > 0 ? 'rest.legend' : 'rest.none')}</h2>
+<section class="shared">
+${windows.length === 0 && markup`<h2>${t('rest.none')}</h2>`}
 <ul>${windows}${family.largestGroup && markup`<li>${say.group(family.largestGroup)}</li>`}
 <li>${t('family.inBed', { time: words.clock(family.end) })}</li></ul>
 <h2>${t(clashes.length > 0 ? 'clash.heading' : 'clash.none')}</h2>
-<ul>${clashes}</ul>`;
+<ul>${clashes}</ul>
+</section>`;
 };
 
 export const buildPlanDocument = (

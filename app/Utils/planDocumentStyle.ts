@@ -23,7 +23,8 @@ svg { width: 1.15em; height: 1.15em; margin-right: 0.4em; vertical-align: -0.2em
 .pair { display: flex; }
 .pair > section { flex: 1; min-width: 0; }
 .pair > section + section { margin-left: 1.5em; }
-.pair, tr, li, footer { break-inside: avoid; page-break-inside: avoid; }
+.shared { margin-top: 1em; }
+.pair, .shared, tr, li, footer { break-inside: avoid; page-break-inside: avoid; }
 h2 { break-after: avoid; page-break-after: avoid; }
 table { width: 100%; margin: 0.3em 0; border-collapse: collapse; }
 th, td { padding: 0.18em 0.4em; border-top: 0.5pt solid ${rule}; text-align: left; vertical-align: top; font-weight: inherit; }

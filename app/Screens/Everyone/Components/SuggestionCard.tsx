@@ -20,7 +20,7 @@ export const SuggestionCard: FC<SuggestionCardProps> = ({ suggestion, isPreviewi
   return (
     <Card ground="accentTint" style={styles.card}>
       <View style={styles.head}>
-        <Copy level={2} face="strong">
+        <Copy level={2} face="strong" style={styles.title}>
           {t('suggestion.title')}
         </Copy>
         <Button
@@ -37,6 +37,7 @@ export const SuggestionCard: FC<SuggestionCardProps> = ({ suggestion, isPreviewi
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 0 },
+  title: { paddingVertical: SPACE.s },
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',

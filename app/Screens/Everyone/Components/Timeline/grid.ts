@@ -26,7 +26,7 @@ export const BLOCK_INSET = 3;
 export const gridFor = (width: number, columns: number, textScale: number): Grid => {
   const zoom = Math.min(Math.max(textScale, 1), LARGEST_ZOOM);
   const axisWidth = Math.round(42 * zoom);
-  const railWidth = Math.round(52 * zoom);
+  const railWidth = Math.round(56 * zoom);
   const room = width - axisWidth - railWidth;
   const least = zoom * (columns > MOST_FITTED_COLUMNS ? ROOMY_COLUMN : NARROWEST_COLUMN);
   const scrollsSideways = room / columns < least;
