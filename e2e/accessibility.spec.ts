@@ -1,0 +1,90 @@
+import { expect } from '@playwright/test';
+import axe from 'axe-core';
+
+import { test } from './app';
+import { FAMILY, tour } from './tour';
+
+const violations = async (page) => {
+  for (const frame of page.frames()) await frame.evaluate(`window.axe ?? void ${axe.source}`);
+  const results = await page.evaluate(() =>
+    window.axe.run({
+      runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+      rules: { 'label-content-name-mismatch': { enabled: true } },
+    }),
+  );
+  return results.violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+};
+
+for (const colorScheme of ['light', 'dark']) {
+  for (const contrast of ['no-preference', 'more']) {
+    test(`axe finds nothing in ${colorScheme} with contrast ${contrast}`, async ({ app, page }) => {
+      await page.emulateMedia({ colorScheme, contrast });
+      await app.open({ children: FAMILY });
+      await tour(app, 'en', async (place) =>
+        expect.soft(await violations(page), place).toEqual([]),
+      );
+    });
+  }
+}
+
+test('high contrast follows the system at once', async ({ app, page }) => {
+  await app.open({ children: [['Mia', 26]] });
+  await page.emulateMedia({ contrast: 'more' });
+  await expect(app.text('Mia')).toHaveCSS('color', 'rgb(0, 0, 0)');
+});
+
+test('nothing moves under reduced motion', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.addInitScript(() => {
+    window.motions = [];
+    for (const type of ['animationstart', 'transitionstart']) {
+      addEventListener(type, () => window.motions.push(type), true);
+    }
+  });
+  await app.open({ children: FAMILY });
+  await tour(app, 'en', async (place) =>
+    expect(await page.evaluate(() => window.motions), place).toEqual([]),
+  );
+});
+
+test('a keyboard alone adds a child, switches and deletes', async ({ app, page }) => {
+  const keys = async (...names) => {
+    for (const name of names) await page.keyboard.press(name);
+  };
+  const tabTo = async (control) => {
+    for (
+      let tabs = 0;
+      tabs < 20 && !(await control.evaluate((it) => it === document.activeElement));
+      tabs++
+    ) {
+      await keys('Tab');
+    }
+    await expect(control).toBeFocused();
+  };
+  await app.open({ children: [['Mia', 26]] });
+
+  await keys('Tab', 'Enter');
+  await expect(page.getByRole('menuitem', { name: 'Mia' })).toBeFocused();
+  await keys('Escape');
+  await expect(app.button('Mia, switch child')).toBeFocused();
+  await keys('Enter');
+  await expect(page.getByRole('menuitem', { name: 'Mia' })).toBeFocused();
+  await keys('ArrowUp', 'Space');
+
+  await expect(app.button('Back')).toBeFocused();
+  await keys('Tab', 'S', 'a', 'm', 'Tab', ...'04042026');
+  const star = page.getByRole('radio', { name: 'Orange star' });
+  await tabTo(star);
+  await keys('Space');
+  await expect(star).toBeChecked();
+  await tabTo(app.button('Save'));
+  await keys('Enter');
+
+  await expect(app.button('Sam, switch child')).toBeFocused();
+  await keys('Tab', 'Enter');
+  await tabTo(app.button('Delete'));
+  await keys('Enter');
+  await expect(app.button('Cancel')).toBeFocused();
+  await keys('Tab', 'Enter');
+  await expect(app.button('Mia, switch child')).toBeFocused();
+});

@@ -1,0 +1,88 @@
+import { expect } from '@playwright/test';
+
+import { LANGUAGE_CODES } from '../app/Locales/languages';
+import { gridFor } from '../app/Screens/Everyone/Components/Timeline/grid';
+import { setTextScale } from '../scripts/harness/textScale';
+import { test } from './app';
+import { layoutFaults } from './layoutFaults';
+import { FAMILY, tour } from './tour';
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+for (const language of LANGUAGE_CODES) {
+  for (const scale of [1, 3.1]) {
+    const name = language === 'de' && scale > 1 ? 'case, large text: ' : '';
+    test(`${name}every screen is whole at 320 wide in ${language}, text at ${scale}x`, async ({
+      app,
+      page,
+    }) => {
+      await setTextScale(page, scale);
+      await app.open({ children: FAMILY, settings: { language, use24h: false } });
+      await tour(app, language, async (place) =>
+        expect.soft(await page.evaluate(layoutFaults), place).toEqual([]),
+      );
+    });
+  }
+
+  test(`every timeline label in ${language} lies inside its block`, async ({ app, page }) => {
+    await app.open({
+      children: [
+        ['Noor', 9],
+        ['Sam', 44],
+      ],
+      view: 'everyone',
+      settings: { language, use24h: false },
+    });
+    const columns = page.locator('svg:has(rect[stroke])');
+    for (let width = 240; width <= 440; width += 20) {
+      await page.setViewportSize({ width, height: 568 });
+      await expect(columns.first()).toHaveAttribute(
+        'width',
+        String(gridFor(width - 20, 2, 1).columnWidth),
+      );
+      await page.evaluate(() => document.fonts.ready);
+      const outside = await columns.locator('text').evaluateAll((labels) =>
+        labels.flatMap((label) => {
+          const { x, width: taken } = label.getBBox();
+          return x < 3 || x + taken > label.ownerSVGElement.width.baseVal.value - 3
+            ? label.textContent
+            : [];
+        }),
+      );
+      expect(outside, `${width} wide`).toEqual([]);
+    }
+    expect(await columns.locator('text').count()).toBeGreaterThan(18);
+  });
+}
+
+test('just under the size at which rows stack, every screen is still whole', async ({
+  app,
+  page,
+}) => {
+  await setTextScale(page, 1.375);
+  await app.open({ children: FAMILY, settings: { language: 'de', use24h: false } });
+  await tour(app, 'de', async (place) =>
+    expect.soft(await page.evaluate(layoutFaults), place).toEqual([]),
+  );
+});
+
+test('the check itself sees text that is cut off', async ({ app, page }) => {
+  await app.open({ children: [['Mia', 26]] });
+  await app
+    .text('Breakfast')
+    .evaluate((text) => (text.style.cssText += 'width: 20px; white-space: pre'));
+  expect(await page.evaluate(layoutFaults)).toContain('cut off: Breakfast');
+});
+
+test('at twice the text size the agenda leads', async ({ app, page }) => {
+  await setTextScale(page, 2);
+  await app.open({ children: FAMILY, view: 'everyone' });
+  await expect(page.getByRole('tab', { selected: true })).toHaveText('Agenda');
+  await expect(app.text('Today')).toHaveCSS('font-size', '32px');
+});
+
+test('four children fit without scrolling sideways', async ({ app }) => {
+  await app.open({ children: [...FAMILY, ['Bo', 44]], view: 'everyone' });
+  const { x, width } = await app.item('Bo, Quiet time').boundingBox();
+  expect(x + width).toBeLessThan(320 - 48);
+});
