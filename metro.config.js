@@ -8,16 +8,17 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// The benchmark builds its bare app through this same pipeline.
-if (process.env.BARE_APP) {
-  config.resolver.resolveRequest = (context, name, platform) =>
-    context.resolveRequest(
-      context,
-      context.originModulePath === path.join(__dirname, 'index.ts') && name === './App'
-        ? './bench/BareApp'
-        : name,
-      platform,
-    );
-}
+config.resolver.resolveRequest = (context, name, platform) => {
+  // Its zod resolver requires the CommonJS build, so importing the other would bundle both.
+  if (name === 'react-hook-form') return { type: 'sourceFile', filePath: require.resolve(name) };
+
+  // The benchmark builds its bare app through this same pipeline.
+  const isApp = name === './App' && context.originModulePath === path.join(__dirname, 'index.ts');
+  return context.resolveRequest(
+    context,
+    isApp && process.env.BARE_APP ? './bench/BareApp' : name,
+    platform,
+  );
+};
 
 module.exports = config;

@@ -20,7 +20,7 @@ before(() =>
 );
 
 for (const platform of ['ios', 'android']) {
-  test(`${platform} compiles to Hermes bytecode of at most 3.2 MB`, (context) => {
+  test(`${platform} compiles to Hermes bytecode of at most 3.2 MB, beside its source map`, (context) => {
     const { length } = bundleFile(platform, '.hbc');
     context.diagnostic(`${length} bytes`);
     assert.ok(length <= 3_200_000);
