@@ -105,7 +105,7 @@ test('a preview moves the timeline only, and stores nothing', async ({ app, page
   await app.open(HOUR_APART);
   const before = await app.stored();
   await expect(
-    page.getByText(/^Start Mia’s nap at .* and Sam’s nap at .*\(110 min\)\.$/),
+    page.getByText(/^Start Mia’s nap at .* and Sam’s nap at .*\(110\smin\)\.$/),
   ).toBeVisible();
   await app.button('Preview').click();
   await expect(page.locator('svg text', { hasText: '110 min' })).toBeInViewport();
@@ -114,6 +114,13 @@ test('a preview moves the timeline only, and stores nothing', async ({ app, page
   expect(await app.stored()).toEqual(before);
   await app.button('End preview').last().click();
   await expect(app.item('Mia, Nap, 12:30 to 14:30')).toBeVisible();
+});
+
+test('a preview on the agenda brings its window into view', async ({ app, page }) => {
+  await app.open(HOUR_APART);
+  await page.getByRole('tab', { name: 'Agenda' }).click();
+  await app.button('Preview').click();
+  await expect(app.item('(110 min)')).toBeInViewport();
 });
 
 test('a block, the band and a marker each give their details when tapped', async ({

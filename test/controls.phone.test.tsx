@@ -103,6 +103,22 @@ test('returning to the app the next morning shows the new day', async () => {
   expect(screen.getByText('Default wake time')).toBeOnTheScreen();
 });
 
+test('a suggestion is previewed on the timeline, and ended', async () => {
+  await launch({
+    children: [
+      ['Mia', 26, '07:00'],
+      ['Sam', 26, '08:00'],
+    ],
+    view: 'everyone',
+  });
+  await press('Preview');
+  expect(screen.getByLabelText(/^Everyone rests .*110 min/)).toBeOnTheScreen();
+  fireEvent.press(screen.getAllByRole('button', { name: 'End preview' })[1]);
+  await wait();
+  fireEvent(screen.getByLabelText(/^Everyone rests .*60 min/), 'responderRelease');
+  expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
+});
+
 test('the agenda leads for a screen reader', async () => {
   AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
   await launch({

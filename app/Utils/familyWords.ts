@@ -8,7 +8,7 @@ import { lengthOf } from '@Planning/spans';
 
 import { blockName, spokenBlock } from './dayWords';
 import { withCommas } from './sentence';
-import type { Words } from './words';
+import { unbroken, type Words } from './words';
 
 /** Sentences about several children, who are known to the rules only by id. */
 export interface FamilyWords {
@@ -40,7 +40,7 @@ export const createFamilyWords = (words: Words, children: readonly Child[]): Fam
     namesOf(blocks.map((block) => block.childId));
 
   const measure = (window: RestWindow): string =>
-    withCommas(minutes(lengthOf(window)), family.windowCaveat(window));
+    withCommas(unbroken(minutes(lengthOf(window))), family.windowCaveat(window));
 
   const family: FamilyWords = {
     childOf,

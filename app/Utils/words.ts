@@ -40,7 +40,7 @@ const DATE_STYLES = {
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
 } as const;
 
-const unbroken = (text: string): string => text.replaceAll(' ', '\u00a0');
+export const unbroken = (text: string): string => text.replaceAll(' ', '\u00a0');
 
 export const phrasingFor = (settings: Settings | undefined, device: DeviceLocale): Phrasing => {
   const language =

@@ -1,23 +1,34 @@
+import { usePageScroll } from '@Components/Page/pageScroll';
 import { SPACE } from '@Constants/sizes';
 import { useMinuteOfDay } from '@Contexts/ClockProvider';
 import { useWords } from '@Contexts/WordsProvider';
 import type { AgendaItem } from '@Planning/familyDay';
-import { holds } from '@Planning/spans';
+import { holds, type Span } from '@Planning/spans';
 import { withCommas } from '@Utils/sentence';
-import type { FC } from 'react';
+import { type FC, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFamilyWords } from '../hooks/useFamilyWords';
 import { AgendaEntry } from './AgendaEntry';
 
+/** The points above a previewed window that stay in view: the rests that lead to it. */
+const LEAD_IN = 150;
+
 interface AgendaProps {
   items: AgendaItem[];
+  /** The window of a preview, which is brought into view. */
+  previewed?: Span;
 }
 
-export const Agenda: FC<AgendaProps> = ({ items }) => {
+export const Agenda: FC<AgendaProps> = ({ items, previewed }) => {
   const { t } = useWords();
   const say = useFamilyWords();
   const minute = useMinuteOfDay();
+
+  const { reveal } = usePageScroll();
+  const previewedRow = useRef<View>(null);
+  useEffect(() => previewed && reveal(previewedRow, -LEAD_IN), [previewed, reveal]);
+
   return (
     <View role="list" aria-label={t('family.agenda')} style={styles.list}>
       {items.map((item) => {
@@ -25,6 +36,9 @@ export const Agenda: FC<AgendaProps> = ({ items }) => {
         return (
           <View
             key={item.key}
+            ref={
+              item.kind === 'window' && item.start === previewed?.start ? previewedRow : undefined
+            }
             accessible
             role="listitem"
             aria-label={withCommas(say.spoken(item), isNow && t('day.now'))}

@@ -19,7 +19,7 @@ interface DayViewProps extends ShownDay {
 
 const TimelineOrAgenda: FC<DayViewProps> = ({ family, preview, view, selected, onSelect }) => {
   const agenda = useMemo(() => agendaOf(family), [family]);
-  if (view === 'agenda') return <Agenda items={agenda} />;
+  if (view === 'agenda') return <Agenda items={agenda} previewed={preview?.window} />;
   return (
     <>
       <Timeline

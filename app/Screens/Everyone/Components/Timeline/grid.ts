@@ -18,7 +18,7 @@ export interface Grid {
 const LARGEST_ZOOM = 1.5;
 const MOST_FITTED_COLUMNS = 4;
 const NARROWEST_COLUMN = 46;
-const ROOMY_COLUMN = 78;
+const ROOMY_COLUMN = 74;
 
 /** The space between a block and the side of its column. */
 export const BLOCK_INSET = 3;
