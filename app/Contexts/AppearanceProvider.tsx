@@ -14,9 +14,7 @@ interface Look {
   isLargeText: boolean;
 }
 
-const [LookContext, useProvidedLook] = createProvidedContext<Look>('AppearanceProvider');
-
-export const useLook = useProvidedLook;
+export const [LookContext, useLook] = createProvidedContext<Look>('AppearanceProvider');
 
 export const AppearanceProvider: FC<PropsWithChildren> = ({ children }) => {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';

@@ -6,10 +6,8 @@ import { AppState } from 'react-native';
 import { useHousehold, useServices } from './HouseholdProvider';
 import { createProvidedContext } from './providedContext';
 
-const [MinuteContext, useMinute] = createProvidedContext<number>('ClockProvider');
-
 /** The minute of the day. Whatever reads it renders again when it changes. */
-export const useMinuteOfDay = useMinute;
+export const [MinuteContext, useMinuteOfDay] = createProvidedContext<number>('ClockProvider');
 
 /** The app's one clock: it ticks each minute, at a timer's target, and on return to the app. */
 export const ClockProvider: FC<PropsWithChildren> = ({ children }) => {

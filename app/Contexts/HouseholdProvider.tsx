@@ -11,13 +11,12 @@ interface HouseholdTools extends Omit<Services, 'store'> {
   mirrorTimers: TimerMirror;
 }
 
-const [ToolsContext, useTools] = createProvidedContext<HouseholdTools>('HouseholdProvider');
-
-export const useServices = useTools;
+export const [ToolsContext, useServices] =
+  createProvidedContext<HouseholdTools>('HouseholdProvider');
 
 /** Renders again only when the selected value changes. */
 export const useHousehold = <T,>(select: (state: HouseholdState) => T): T => {
-  const { household } = useTools();
+  const { household } = useServices();
   return useSyncExternalStore(household.subscribe, () => select(household.getState()));
 };
 

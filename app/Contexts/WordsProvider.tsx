@@ -7,9 +7,7 @@ import { Platform } from 'react-native';
 import { useHousehold } from './HouseholdProvider';
 import { createProvidedContext } from './providedContext';
 
-const [WordsContext, useProvidedWords] = createProvidedContext<Words>('WordsProvider');
-
-export const useWords = useProvidedWords;
+export const [WordsContext, useWords] = createProvidedContext<Words>('WordsProvider');
 
 export const WordsProvider: FC<PropsWithChildren> = ({ children }) => {
   const settings = useHousehold((state) => state.settings);

@@ -75,7 +75,7 @@ export const createHousehold = (services: Services): Household => {
 
     setWake: (childIds, wake) => {
       if (!isAcceptedWake(wake)) return false;
-      if (localDateOf(now()) !== getState().today) reload();
+      tick();
       const { days, today: date } = getState();
       return save(() => ({
         days: days.map((day) => {

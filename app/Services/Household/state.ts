@@ -65,7 +65,7 @@ export const endedSessions = ({ days, timers }: HouseholdState, now: Date): Time
     return settled && settled !== session ? settled : [];
   });
 
-export const dayOf = (state: HouseholdState, childId: string | undefined): ChildDay | undefined =>
+export const dayOf = (state: HouseholdState, childId: string): ChildDay | undefined =>
   state.days.find((day) => day.child.id === childId);
 
 /** The child on screen: the last one viewed, else the first. None on the combined day. */

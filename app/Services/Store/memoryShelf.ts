@@ -1,7 +1,7 @@
 import type { Shelf } from './types';
 
-export const createMemoryShelf = (contents: Record<string, string> = {}): Shelf => {
-  const texts = new Map(Object.entries(contents));
+export const createMemoryShelf = (): Shelf => {
+  const texts = new Map<string, string>();
   return {
     getString: (key) => texts.get(key),
     getAllKeys: () => [...texts.keys()],

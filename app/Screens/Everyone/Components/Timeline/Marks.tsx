@@ -1,6 +1,6 @@
 import { strokedIn } from '@Components/Drawing';
 import { DRAWING_SIDE } from '@Constants/drawings';
-import type { Span } from '@Planning/spans';
+import { lengthOf, type Span } from '@Planning/spans';
 import { fontFamilyOf } from '@Services/Typography/typography';
 import { type FC, memo, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,7 +17,7 @@ interface StripProps extends PropsWithChildren {
 
 /** A tall drawing of the day. Each column is one, as Android keeps a whole SVG in one bitmap. */
 export const Strip: FC<StripProps> = ({ span, width, grid: { minuteHeight }, children }) => {
-  const height = (span.end - span.start) * minuteHeight;
+  const height = lengthOf(span) * minuteHeight;
   return (
     <Svg
       aria-hidden

@@ -1,4 +1,4 @@
-import type { Span } from '@Planning/spans';
+import { lengthOf, type Span } from '@Planning/spans';
 
 /**
  * Where each item's mark goes, from items in time order. A fixed item keeps its span. Any other
@@ -30,7 +30,7 @@ export const reachOf = (
   after: Span | undefined,
   least: number,
 ): Span => {
-  const missing = Math.max(0, least - (span.end - span.start));
+  const missing = Math.max(0, least - lengthOf(span));
   const roomBefore = before ? (span.start - before.end) / 2 : Infinity;
   const roomAfter = after ? (after.start - span.end) / 2 : Infinity;
   const up = Math.min(roomBefore, Math.max(missing / 2, missing - roomAfter));
